@@ -1,0 +1,59 @@
+import type { LangCode } from '@vocab/core'
+
+export const PROVIDERS = ['google', 'apple'] as const
+export type Provider = (typeof PROVIDERS)[number]
+
+export const PLANS = ['monthly', 'yearly'] as const
+export type Plan = (typeof PLANS)[number]
+
+export interface SignIn {
+  userId: string
+  token: string
+}
+
+export interface VerifiedEntitlement {
+  premium: boolean
+  plan: Plan | null
+  expiresAt: string | null
+}
+
+/** The five endpoints. A call that fails rejects with an ApiError. */
+export interface Api {
+  requestCode(email: string, lang: LangCode): Promise<void>
+  verifyCode(email: string, code: string): Promise<SignIn>
+  signInWithProvider(provider: Provider, idToken: string): Promise<SignIn>
+  deleteAccount(): Promise<void>
+  verifyEntitlement(receipt: string): Promise<VerifiedEntitlement>
+}
+
+/** Why the server said no, with the HTTP status of each. The app words them for the learner. */
+export const REFUSAL_STATUS = {
+  bad_request: 400,
+  invalid_email: 400,
+  invalid_code: 400,
+  wrong_code: 401,
+  invalid_id_token: 401,
+  unauthorized: 401,
+  not_found: 404,
+  too_large: 413,
+  invalid_receipt: 422,
+  receipt_unsupported: 422,
+  provider_unavailable: 422,
+  too_many_tries: 429,
+  rate_limited: 429,
+  server_error: 500,
+  mail_unavailable: 503,
+} as const
+
+export type Refusal = keyof typeof REFUSAL_STATUS
+export type FailureReason = Refusal | 'timeout' | 'unreachable' | 'insecure_url' | 'no_server'
+
+export class ApiError extends Error {
+  constructor(readonly reason: FailureReason) {
+    super(reason)
+  }
+}
+
+/** A receipt of the test store. Only a server in sandbox mode honours it. */
+export const testReceipt = (plan: Plan, purchasedAt: Date): string =>
+  `test:${plan}:${purchasedAt.getTime()}`

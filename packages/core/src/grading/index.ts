@@ -1,0 +1,6 @@
+export { markDifference, type Difference, type Segment } from './difference'
+export { givesAnswerAway } from './giveaway'
+export { gradeAnswer, type GradingContext } from './gradeAnswer'
+export { specialLettersOf } from './languageRules'
+export { createLexicon, type Lexicon } from './lexicon'
+export type { Fault, Grade, Leniency, Miss, RetryReason } from './verdict'

@@ -1,0 +1,44 @@
+const DIGIT_ZEROS = [0x0660, 0x06f0, 0x0966, 0xff10]
+const OTHER_DIGITS = /[\u0660-\u0669\u06F0-\u06F9\u0966-\u096F\uFF10-\uFF19]/g
+const INVISIBLE = /[\uFE00-\uFE0F]|\p{Cf}/gu
+// NFKC is applied to these ranges alone: on a whole string it would join loose Hangul jamo.
+const WIDTH_AND_PRESENTATION_FORMS = /[\uFB00-\uFB06\uFB50-\uFDFF\uFE70-\uFEFC\uFF01-\uFF9F]+/g
+const ARABIC_VOWELS_AND_TATWEEL = /\u0640|[\u064B-\u0652\u0656-\u065F\u0670]/g
+
+function asciiDigit(digit: string): string {
+  const code = digit.charCodeAt(0)
+  return String(code - Math.max(...DIGIT_ZEROS.filter((zero) => zero <= code)))
+}
+
+/** Undoes what keyboards and pasting do to text, in any language. Letter case is kept. */
+export const cleanTyping = (text: string): string =>
+  text
+    .normalize('NFC')
+    .replace(INVISIBLE, '')
+    .replace(WIDTH_AND_PRESENTATION_FORMS, (run) => run.normalize('NFKC'))
+    .replace(OTHER_DIGITS, asciiDigit)
+    .replace(ARABIC_VOWELS_AND_TATWEEL, '')
+    .replace(/ک/g, 'ك')
+    .replace(/ی/g, 'ي')
+    .replace(/[‘’‛ʼ´`′]/g, "'")
+    .replace(/[\u2010-\u2015\u2212\uFE58\uFE63]/g, '-')
+    .replace(/[\s\u0085]+/g, ' ')
+    .trim()
+    .normalize('NFC')
+
+export const withoutMarks = (text: string): string => text.normalize('NFD').replace(/\p{M}/gu, '')
+
+const KATAKANA_OFFSET = 0x60
+
+export const toHiragana = (text: string): string =>
+  text.replace(/[ァ-ヶ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - KATAKANA_OFFSET))
+
+export const toKatakana = (text: string): string =>
+  text.replace(/[ぁ-ゖ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + KATAKANA_OFFSET))
+
+/** Longer input is refused before anything looks at it, and is never stored. */
+export const MAX_ANSWER_LENGTH = 200
+
+/** The limit counts characters, and one character can take two UTF-16 units. */
+export const isTooLong = (text: string): boolean =>
+  text.length > 2 * MAX_ANSWER_LENGTH || [...text].length > MAX_ANSWER_LENGTH
