@@ -1,5 +1,7 @@
 import type { LangCode } from '@vocab/core'
 
+export { CODE_LENGTH, cleanCode, cleanEmail } from './signInInput'
+
 export const PROVIDERS = ['google', 'apple'] as const
 export type Provider = (typeof PROVIDERS)[number]
 
