@@ -70,3 +70,7 @@ export const readCells = (lang: LangCode): Map<string, Cell> =>
 
 export const readRivals = (lang: LangCode): string[] =>
   readRows(`rivals/${lang}.txt`).map(([rival = '']) => rival)
+
+/** For each concept, the bands of the language's exam lists that hold its term. */
+export const readBands = (lang: LangCode): Map<string, string[]> =>
+  new Map(readRows(`bands/${lang}.txt`).map(([id = '', bands = '']) => [id, splitList(bands)]))

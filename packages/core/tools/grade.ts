@@ -1,0 +1,9 @@
+import { text } from 'node:stream/consumers'
+import { gradeCase, readCases } from './caseTable'
+
+try {
+  for (const row of readCases(await text(process.stdin))) console.log(gradeCase(row).verdict)
+} catch (error) {
+  console.error((error as Error).message)
+  process.exitCode = 1
+}
