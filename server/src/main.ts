@@ -1,0 +1,22 @@
+import { fileURLToPath } from 'node:url'
+import { listen } from './listen'
+import { SettingError, readSettings } from './settings'
+
+// Relative to this source file. A bundle that lives elsewhere sets WEB_DIR.
+const DEFAULT_WEB_DIR = fileURLToPath(new URL('../../dist/web', import.meta.url))
+
+try {
+  const server = await listen(readSettings(process.env, DEFAULT_WEB_DIR))
+  let closing: Promise<void> | undefined
+  for (const signal of ['SIGINT', 'SIGTERM']) {
+    // A terminal and a process runner may both pass the signal on.
+    process.on(signal, () => (closing ??= server.close().then(() => process.exit())))
+  }
+  console.log(`Listening on ${server.url}`)
+} catch (error) {
+  console.error(
+    'The server could not start:',
+    error instanceof SettingError ? error.message : error,
+  )
+  process.exit(1)
+}
