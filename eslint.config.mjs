@@ -91,7 +91,7 @@ export default tseslint.config(
         { selector: 'JSXText[value=/[A-Za-z]/]', message: 'Text comes from the catalogue.' },
         ...literal('/#[0-9a-fA-F]{6}/', 'Colours live in the theme.'),
         ...literal(
-          '/(^| )-?([mp][lr]|left|right|border-[lr]|rounded-[lr])-|text-(left|right)/',
+          '/(^| )-?([mp][lr]|left|right|border-[lr]|rounded-[lr])-([0-9[]|auto|sm|md|lg)|text-(left|right)/',
           'Lay out by start and end, so that Arabic mirrors.',
         ),
       ],

@@ -1,0 +1,53 @@
+require('tsx/cjs')
+const { colors } = require('../packages/theme/src')
+const { version } = require('../package.json')
+const buildSettings = require('./buildSettings')
+
+const APP_ID = process.env.APP_ID ?? 'app.vocabularypractice.mobile'
+
+module.exports = {
+  name: 'Vocabulary Flashcard Practice',
+  slug: 'vocabulary-flashcard-practice',
+  version,
+  // Google sends a phone's sign-in back to a scheme named after the app id.
+  scheme: ['vocabularypractice', APP_ID],
+  orientation: 'portrait',
+  userInterfaceStyle: 'light',
+  icon: './assets/icon.png',
+  ios: {
+    bundleIdentifier: APP_ID,
+    buildNumber: '1',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleDisplayName: 'Vocabulary' },
+  },
+  android: {
+    package: APP_ID,
+    versionCode: 1,
+    softwareKeyboardLayoutMode: 'resize',
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      backgroundColor: colors.primary,
+    },
+    // Expo's template asks for these. The app needs only the network and vibration.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
+    ],
+  },
+  web: { output: 'single', favicon: './assets/logo.png', themeColor: colors.page },
+  plugins: [
+    ['expo-router', { sitemap: false }],
+    'expo-localization',
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      { image: './assets/logo.png', imageWidth: 120, backgroundColor: colors.page },
+    ],
+  ],
+  experiments: { typedRoutes: true },
+  extra: buildSettings,
+}

@@ -1,0 +1,4 @@
+import { laterScreen } from '@/navigation/laterScreen'
+
+export { ErrorBoundary } from '@/navigation/DeadEnds'
+export default laterScreen('WordDetailScreen')

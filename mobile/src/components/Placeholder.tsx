@@ -1,0 +1,48 @@
+import { colors } from '@vocab/theme'
+import type { ReactElement, ReactNode } from 'react'
+import { ActivityIndicator, View } from 'react-native'
+import { Icon, type IconName } from './Icon'
+import { Label } from './Label'
+
+interface PlaceholderProps {
+  icon: IconName
+  title: string
+  message?: string
+  testID?: string
+  /** What to do next. */
+  children?: ReactNode
+}
+
+/** Stands where content is missing, and says why. */
+export function Placeholder({
+  icon,
+  title,
+  message,
+  testID,
+  children,
+}: PlaceholderProps): ReactElement {
+  return (
+    <View testID={testID} className="grow justify-center gap-3 p-4">
+      <View className="h-16 w-16 items-center justify-center self-center rounded-lg bg-select-tint">
+        <Icon name={icon} color="select-ink" size={24} />
+      </View>
+      <Label kind="heading" role="heading" aria-level={2} className="text-center">
+        {title}
+      </Label>
+      {message !== undefined && (
+        <Label color="ink-soft" className="text-center">
+          {message}
+        </Label>
+      )}
+      {children}
+    </View>
+  )
+}
+
+export function Waiting({ label }: { label: string }): ReactElement {
+  return (
+    <View className="flex-1 justify-center bg-page">
+      <ActivityIndicator aria-label={label} size="large" color={colors['primary-edge']} />
+    </View>
+  )
+}

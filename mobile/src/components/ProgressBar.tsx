@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+interface ProgressBarProps {
+  label: string
+  value: number
+  max: number
+}
+
+export function ProgressBar({ label, value, max }: ProgressBarProps): ReactElement {
+  return (
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={max}
+      aria-valuenow={value}
+      className="h-3 flex-row overflow-hidden rounded-pill bg-line"
+    >
+      <View
+        className="rounded-pill bg-primary-edge"
+        style={{ width: `${(100 * value) / (max || 1)}%` }}
+      />
+    </View>
+  )
+}

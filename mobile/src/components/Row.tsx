@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react'
+import { View } from 'react-native'
+import { Icon, type IconName } from './Icon'
+import { Label } from './Label'
+import { TONES, type ToneName } from './tones'
+import { Touch, type TouchProps } from './Touch'
+
+interface RowProps extends Omit<TouchProps, 'children'> {
+  icon: IconName
+  tone?: ToneName
+  title: string
+  detail?: string
+  badge?: ReactNode
+  trailing?: ReactNode
+}
+
+/** A line of a menu, which leads somewhere unless `trailing` says otherwise. */
+export function Row(props: RowProps): ReactElement {
+  const { icon, tone = 'select', title, detail, badge, trailing, ...touch } = props
+  return (
+    <Touch className="min-h-12 flex-row items-center gap-3 active:opacity-60" {...touch}>
+      <View className={`h-10 w-10 items-center justify-center rounded-sm ${TONES[tone].box}`}>
+        <Icon name={icon} color={TONES[tone].ink} />
+      </View>
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-2">
+          <Label kind="strong">{title}</Label>
+          {badge}
+        </View>
+        {detail !== undefined && (
+          <Label kind="note" color="ink-soft">
+            {detail}
+          </Label>
+        )}
+      </View>
+      {trailing ?? <Icon name="chevron-right" color="ink-soft" size={14} />}
+    </Touch>
+  )
+}
+
+interface SwitchRowProps extends Omit<RowProps, 'onPress' | 'trailing'> {
+  value: boolean
+  onChange: (value: boolean) => unknown
+}
+
+/** The whole line is the switch, so that it is an easy target. */
+export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactElement {
+  const track = value ? 'items-end bg-select-edge' : 'items-start bg-outline'
+  return (
+    <Row
+      role="switch"
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      trailing={
+        <View className={`w-12 rounded-pill p-1 ${track}`}>
+          <View className="h-5 w-5 rounded-pill bg-surface" />
+        </View>
+      }
+      {...row}
+    />
+  )
+}

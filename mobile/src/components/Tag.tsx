@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { Icon, type IconName } from './Icon'
+import { Label } from './Label'
+import { TONES, type ToneName } from './tones'
+
+interface TagProps {
+  label: string
+  tone?: ToneName
+  icon?: IconName
+  testID?: string
+}
+
+export function Tag({ label, tone = 'muted', icon, testID }: TagProps): ReactElement {
+  const { box, ink } = TONES[tone]
+  return (
+    <View
+      testID={testID}
+      className={`max-w-full flex-row items-center gap-1 rounded-pill px-2 py-0.5 ${box}`}
+    >
+      {icon && <Icon name={icon} color={ink} size={10} />}
+      <Label kind="caption" color={ink}>
+        {label}
+      </Label>
+    </View>
+  )
+}

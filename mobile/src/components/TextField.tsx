@@ -1,0 +1,30 @@
+import { colors } from '@vocab/theme'
+import type { ReactElement, Ref } from 'react'
+import { TextInput, type TextInputProps } from 'react-native'
+import { useWriting, writingStyle, type Writing } from './writing'
+
+interface TextFieldProps extends TextInputProps {
+  label: string
+  writing?: Writing
+  ref?: Ref<TextInput>
+}
+
+/** A field that leaves typed text alone: no capitals, corrections or suggestions. */
+export function TextField(props: TextFieldProps): ReactElement {
+  const ownWriting = useWriting()
+  const { label, writing = ownWriting, className = '', ...input } = props
+  return (
+    <TextInput
+      aria-label={label}
+      {...writing}
+      style={writingStyle(writing)}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      spellCheck={false}
+      placeholderTextColor={colors['ink-soft']}
+      className={`min-h-12 min-w-0 rounded-md border-2 border-outline bg-surface px-3 text-[1.125rem] font-bold text-ink focus:border-select-edge web:outline-select-edge ${className}`}
+      {...input}
+    />
+  )
+}

@@ -1,0 +1,68 @@
+import { isUnlocked } from '@vocab/core'
+import { Redirect, router } from 'expo-router'
+import { useMemo, type ReactElement } from 'react'
+import { View } from 'react-native'
+import { Button } from '@/components/Button'
+import { Page } from '@/components/Page'
+import { Placeholder } from '@/components/Placeholder'
+import { useTranslator } from '@/i18n'
+import { setMark, useMarks } from '@/stores/marksStore'
+import { usePremium } from '@/stores/premiumStore'
+import { readSetupChoices } from '@/stores/profileStore'
+import { beginSession } from '@/stores/sessionStore'
+import { BackHeader } from '@/widgets/BackHeader'
+import { useSessionGuard } from '@/widgets/useSessionGuard'
+import { withPool, type PoolProps } from '@/widgets/withPool'
+import { WordList } from '@/widgets/WordList'
+
+function Favorites({ pool, profile }: PoolProps): ReactElement {
+  const { t } = useTranslator()
+  const premium = usePremium()
+  const marks = useMarks(pool.lang)
+  const favorites = useMemo(() => pool.words.filter(({ id }) => marks[id]?.favorite), [pool, marks])
+  const guard = useSessionGuard(async () => {
+    const { modes, reps } = readSetupChoices()
+    const wordIds = favorites.map(({ id }) => id)
+    await beginSession(profile, { wordIds, modes, reps: reps ?? profile.defaultReps })
+    router.replace('/practice')
+  })
+  if (!isUnlocked('favorites', premium)) return <Redirect href="/paywall" />
+
+  return (
+    <Page
+      fixed
+      testID="favorites"
+      header={<BackHeader title={t('favorites.title')} />}
+      footer={
+        favorites.length > 0 && (
+          <Button
+            label={t('favorites.practise')}
+            testID="practise-favorites"
+            onPress={guard.attempt}
+          />
+        )
+      }
+    >
+      <WordList
+        words={favorites}
+        pool={pool}
+        removal={{
+          label: t('favorites.remove'),
+          testID: 'remove-favorite',
+          remove: (word) => setMark(word, { favorite: false }),
+        }}
+        ListHeaderComponent={<View className="h-4" />}
+        ListEmptyComponent={
+          <Placeholder
+            icon="star"
+            title={t('favorites.empty')}
+            message={t('favorites.emptyHint')}
+          />
+        }
+      />
+      {guard.question}
+    </Page>
+  )
+}
+
+export const FavoritesScreen = withPool(Favorites)

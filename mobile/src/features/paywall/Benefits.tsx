@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { Card } from '@/components/Card'
+import { Icon } from '@/components/Icon'
+import { Label } from '@/components/Label'
+import { useTranslator } from '@/i18n'
+
+const BENEFITS = [
+  ['levels', 'layer-group'],
+  ['exams', 'graduation-cap'],
+  ['languages', 'language'],
+  ['favorites', 'star'],
+] as const
+
+export function Benefits(): ReactElement {
+  const { t } = useTranslator()
+  return (
+    <Card>
+      {BENEFITS.map(([name, icon]) => (
+        <View key={name} className="flex-row items-center gap-3">
+          <Icon name={icon} color="primary-edge" size={18} />
+          <Label kind="strong">{t(`paywall.${name}`)}</Label>
+        </View>
+      ))}
+    </Card>
+  )
+}

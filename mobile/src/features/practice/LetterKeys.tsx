@@ -1,0 +1,44 @@
+import type { LangCode } from '@vocab/core'
+import { specialLettersOf } from '@vocab/core/grading'
+import type { ReactElement } from 'react'
+import { ScrollView } from 'react-native'
+import { Label } from '@/components/Label'
+import { Touch } from '@/components/Touch'
+import { useTranslator, WRITINGS } from '@/i18n'
+
+/** A mark needs something to sit on. */
+const shownForm = (letter: string): string => (/\p{M}/u.test(letter) ? `◌${letter}` : letter)
+
+interface LetterKeysProps {
+  lang: LangCode
+  onInsert: (letter: string) => void
+}
+
+export function LetterKeys({ lang, onInsert }: LetterKeysProps): ReactElement | null {
+  const { t } = useTranslator()
+  const letters = specialLettersOf(lang)
+  if (letters.length === 0) return null
+  return (
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      className="shrink grow-0"
+      contentContainerClassName="gap-1"
+    >
+      {letters.map((letter) => (
+        <Touch
+          key={letter}
+          aria-label={t('practice.insert', { letter })}
+          testID={`letter-${letter}`}
+          onPress={() => onInsert(letter)}
+          className="min-h-11 min-w-11 items-center justify-center rounded-sm border-2 border-line bg-sunken active:bg-line"
+        >
+          <Label kind="heading" writing={WRITINGS[lang]}>
+            {shownForm(letter)}
+          </Label>
+        </Touch>
+      ))}
+    </ScrollView>
+  )
+}

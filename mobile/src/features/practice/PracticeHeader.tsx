@@ -1,0 +1,91 @@
+import { isUnlocked } from '@vocab/core'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { Button } from '@/components/Button'
+import { Icon } from '@/components/Icon'
+import { Label } from '@/components/Label'
+import { ProgressBar } from '@/components/ProgressBar'
+import { useTranslator } from '@/i18n'
+import { setMark, useMark } from '@/stores/marksStore'
+import { pause } from '@/stores/practiceActions'
+import { goHome, openPaywall } from '@/widgets/leave'
+import type { Turn } from './turn'
+
+function FavoriteButton({ turn: { word, premium } }: { turn: Turn }): ReactElement {
+  const { t } = useTranslator()
+  const unlocked = isUnlocked('favorites', premium)
+  const favorite = (useMark(word)?.favorite ?? false) && unlocked
+  const label = t('word.favorite')
+  return (
+    <View>
+      <Button
+        square
+        icon="star"
+        tone={favorite ? 'amber' : 'muted'}
+        label={unlocked ? label : t('common.locked', { name: label })}
+        testID="favorite"
+        {...(unlocked && { role: 'checkbox', 'aria-checked': favorite })}
+        onPress={unlocked ? () => setMark(word, { favorite: !favorite }) : openPaywall}
+      />
+      {!unlocked && (
+        <View
+          testID="lock"
+          className="pointer-events-none absolute -end-1 -top-1 rounded-pill bg-amber p-0.5"
+        >
+          <Icon name="lock" size={10} />
+        </View>
+      )}
+    </View>
+  )
+}
+
+interface PracticeHeaderProps {
+  turn: Turn
+  menuOpen: boolean
+  onToggleMenu: () => void
+}
+
+export function PracticeHeader({
+  turn,
+  menuOpen,
+  onToggleMenu,
+}: PracticeHeaderProps): ReactElement {
+  const { t } = useTranslator()
+  const { index, wordIds } = turn.session
+  const total = wordIds.length
+  return (
+    <View className="flex-row items-center gap-2">
+      <Button
+        square
+        tone="plain"
+        icon="xmark"
+        label={t('practice.exit')}
+        testID="exit-session"
+        onPress={() => pause().then(goHome)}
+      />
+      <View className="flex-1 gap-0.5">
+        <Label
+          kind="caption"
+          color="ink-soft"
+          role="heading"
+          aria-level={1}
+          testID="progress"
+          className="text-center"
+        >
+          {t('common.fraction', { done: turn.finished ? index : index + 1, total })}
+        </Label>
+        <ProgressBar label={t('practice.progress')} value={index} max={total} />
+      </View>
+      <FavoriteButton turn={turn} />
+      <Button
+        square
+        tone={menuOpen ? 'select' : 'plain'}
+        icon="sliders"
+        label={t('practice.menu')}
+        aria-expanded={menuOpen}
+        testID="practice-menu"
+        onPress={onToggleMenu}
+      />
+    </View>
+  )
+}

@@ -1,0 +1,59 @@
+import { MAX_REPS, MIN_REPS } from '@vocab/core'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { Button } from '@/components/Button'
+import { Card, Section } from '@/components/Card'
+import { Stepper } from '@/components/Stepper'
+import { useTranslator } from '@/i18n'
+import { changeReps, reset } from '@/stores/practiceActions'
+import type { TurnProps } from './turn'
+
+/** Opens in the page, not over it: a modal would close the keyboard and hide the counter. */
+export function PracticeMenu(props: TurnProps & { onClose: () => void }): ReactElement {
+  const { turn, compact, onClose } = props
+  const { t, number } = useTranslator()
+  const { reps, status } = turn.session
+  const isOver = status === 'completed'
+
+  const stepper = (
+    <Stepper
+      testID="reps"
+      shownValue={number(reps)}
+      less={{ label: t('reps.fewer'), disabled: isOver || reps <= MIN_REPS }}
+      more={{ label: t('reps.more'), disabled: isOver || reps >= MAX_REPS }}
+      onStep={changeReps}
+    />
+  )
+  const resetButton = (
+    <Button
+      small
+      tone="plain"
+      icon="rotate-left"
+      label={t('practice.reset')}
+      testID="reset-session"
+      disabled={isOver}
+      className={compact ? 'flex-1' : ''}
+      onPress={() => reset().then(onClose)}
+    />
+  )
+
+  if (compact) {
+    return (
+      <View className="flex-row items-center gap-3">
+        {stepper}
+        {resetButton}
+      </View>
+    )
+  }
+  return (
+    <Card selected tight>
+      <View className="gap-2 py-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Section title={t('reps.title')} />
+          {stepper}
+        </View>
+        {resetButton}
+      </View>
+    </Card>
+  )
+}

@@ -1,0 +1,67 @@
+import type { Word } from '@vocab/core'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { Button } from '@/components/Button'
+import { Spoken } from '@/components/Spoken'
+import { useTranslator, WRITINGS } from '@/i18n'
+import { chooseOption, showNextWord } from '@/stores/practiceActions'
+import { WordAnswer } from '@/widgets/WordAnswer'
+import { PromptCard } from './PromptCard'
+import type { TurnProps } from './turn'
+import { useKeyboardStart } from './useKeyboardStart'
+import { LastWordNote, Verdict } from './Verdict'
+import { WordActions } from './WordActions'
+
+export function QuizTurn({ options, ...props }: TurnProps & { options: Word[] }): ReactElement {
+  const { t } = useTranslator()
+  const { session, word, finished, remark } = props.turn
+  const showsAnswer = finished !== null || session.help !== null
+  const isRight = finished?.chosenId === word.id
+  const message = t(isRight ? 'practice.correct' : 'practice.notQuite')
+  const firstControl = useKeyboardStart(finished)
+
+  function optionButton(option: Word, index: number): ReactElement {
+    const look =
+      showsAnswer && option === word
+        ? ({ tone: 'good', icon: 'check' } as const)
+        : option.id === finished?.chosenId
+          ? ({ tone: 'danger', icon: 'xmark' } as const)
+          : ({ tone: 'plain' } as const)
+    return (
+      <Button
+        key={option.id}
+        ref={index === 0 && !finished ? firstControl : undefined}
+        {...look}
+        label={option.term}
+        writing={WRITINGS[word.lang]}
+        testID="quiz-option"
+        className="min-w-[45%] grow"
+        onPress={() => chooseOption(word, option)}
+      />
+    )
+  }
+
+  return (
+    <>
+      <PromptCard {...props} mode="quiz" crowded={showsAnswer}>
+        <Spoken says={finished ? `${message} ${word.term}` : ''} className="items-center gap-1">
+          {showsAnswer && <WordAnswer word={word} withExample={finished !== null} />}
+          {finished && <Verdict kind={isRight ? 'exact' : 'wrong'} message={message} />}
+          {remark?.kind === 'lastWord' && <LastWordNote />}
+        </Spoken>
+      </PromptCard>
+      <View className="flex-row flex-wrap gap-2">{options.map(optionButton)}</View>
+      {finished ? (
+        <Button
+          ref={firstControl}
+          small
+          label={t('practice.next')}
+          testID="next"
+          onPress={showNextWord}
+        />
+      ) : (
+        <WordActions {...props} />
+      )}
+    </>
+  )
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+import { Icon, type IconName } from '@/components/Icon'
+import { Label, type InkColor } from '@/components/Label'
+import { useTranslator } from '@/i18n'
+
+const LOOKS = {
+  exact: { icon: 'circle-check', color: 'primary-ink' },
+  lenient: { icon: 'circle-check', color: 'primary-ink' },
+  retry: { icon: 'lightbulb', color: 'amber-ink' },
+  wrong: { icon: 'xmark', color: 'danger-ink' },
+  info: { icon: 'circle-info', color: 'select-ink' },
+} satisfies Record<string, { icon: IconName; color: InkColor }>
+
+export interface VerdictProps {
+  kind: keyof typeof LOOKS
+  message: string
+}
+
+export function Verdict({ kind, message }: VerdictProps): ReactElement {
+  const { icon, color } = LOOKS[kind]
+  return (
+    <View
+      testID={`verdict-${kind}`}
+      className="max-w-full flex-row items-center justify-center gap-1.5"
+    >
+      <Icon name={icon} color={color} size={14} />
+      <Label kind="note" color={color}>
+        {message}
+      </Label>
+    </View>
+  )
+}
+
+export function LastWordNote(): ReactElement {
+  return <Verdict kind="info" message={useTranslator().t('practice.lastWord')} />
+}

@@ -1,0 +1,83 @@
+import { useMemo, type ReactElement } from 'react'
+import { View } from 'react-native'
+import { Button } from '@/components/Button'
+import { Spoken } from '@/components/Spoken'
+import { useTranslator } from '@/i18n'
+import { takeBackMiss } from '@/stores/practiceActions'
+import { gradeInPool } from '@/stores/writingActions'
+import { WordAnswer } from '@/widgets/WordAnswer'
+import { explain } from './explain'
+import { MarkedSpelling } from './MarkedSpelling'
+import type { TurnProps } from './turn'
+import { Verdict, type VerdictProps } from './Verdict'
+
+export function WritingFeedback({ turn, compact }: TurnProps): ReactElement {
+  const { pool, session, word, finished, remark } = turn
+  const translator = useTranslator()
+  const { t } = translator
+  const help = finished ? null : session.help
+  // Only the attempt is stored. Grading it again gives the same correction after a restart.
+  const correction = useMemo(
+    () =>
+      help?.kind === 'correction'
+        ? { typed: help.typed, grade: gradeInPool(help.typed, word, pool) }
+        : null,
+    [help, word, pool],
+  )
+  const latest = remark?.kind === 'grade' ? remark : null
+
+  function verdict(): VerdictProps | null {
+    if (remark?.kind === 'lastWord') return { kind: 'info', message: t('practice.lastWord') }
+    const graded = latest ?? correction
+    if (graded?.grade.verdict === 'exact' && !finished)
+      return { kind: 'exact', message: t('practice.fromMemory') }
+    if (graded)
+      return {
+        kind: graded.grade.verdict,
+        message: explain(translator, graded.grade, graded.typed, word),
+      }
+    if (finished) return { kind: 'exact', message: t('practice.done') }
+    return help && { kind: 'info', message: t('practice.copyIt') }
+  }
+
+  const shown = verdict()
+  const { grade, typed = '' } = correction ?? latest ?? {}
+  const look = { kind: compact ? 'heading' : 'title', withExample: finished !== null } as const
+  const hasSpelling = grade?.verdict === 'wrong' || grade?.verdict === 'lenient'
+  const showsAnswer = hasSpelling || finished !== null || help !== null
+  const says = [shown?.message, showsAnswer && t('practice.rightAnswer', { answer: word.term })]
+
+  return (
+    <View className={compact ? 'flex-row items-center gap-2' : 'items-center gap-1'}>
+      <Spoken
+        says={says.filter(Boolean).join(' ')}
+        className={`max-w-full items-center ${compact ? 'flex-1' : 'gap-0.5'}`}
+      >
+        {hasSpelling ? (
+          <MarkedSpelling
+            word={word}
+            typed={typed}
+            expected={grade.expected}
+            isMiss={grade.verdict === 'wrong'}
+            {...look}
+          />
+        ) : (
+          showsAnswer && (
+            <WordAnswer word={word} color={finished ? 'primary-ink' : 'select-ink'} {...look} />
+          )
+        )}
+        {shown && <Verdict {...shown} />}
+      </Spoken>
+      {help?.kind === 'correction' && help.couldBeTypo && (
+        <Button
+          small
+          tone="plain"
+          label={t('practice.typo')}
+          testID="typo"
+          className={compact ? 'w-24' : ''}
+          onPress={takeBackMiss}
+        />
+      )}
+    </View>
+  )
+}

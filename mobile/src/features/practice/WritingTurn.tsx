@@ -1,0 +1,91 @@
+import { useFocusEffect } from 'expo-router'
+import { useCallback, useEffect, type ReactElement } from 'react'
+import { View } from 'react-native'
+import { Button } from '@/components/Button'
+import { TextField } from '@/components/TextField'
+import { useTranslator, WRITINGS } from '@/i18n'
+import { connectField, readFieldText } from '@/stores/sessionStore'
+import { lexiconOf, submitAnswer, typeAnswer } from '@/stores/writingActions'
+import { LetterKeys } from './LetterKeys'
+import { PromptCard } from './PromptCard'
+import { RepCounter } from './RepCounter'
+import type { TurnProps } from './turn'
+import { useAnswerField } from './useAnswerField'
+import { WordActions } from './WordActions'
+import { WritingFeedback } from './WritingFeedback'
+
+interface WritingTurnProps extends TurnProps {
+  menuOpen: boolean
+  onToggleMenu: () => void
+}
+
+/** Stays mounted from one written word to the next, and so do the focus and the keyboard. */
+export function WritingTurn({ menuOpen, onToggleMenu, ...props }: WritingTurnProps): ReactElement {
+  const { turn, compact } = props
+  const { pool, session, word, finished, remark } = turn
+  const { t } = useTranslator()
+  const { ref, write, caret, props: fieldProps } = useAnswerField()
+  const focus = useCallback(() => ref.current?.focus(), [ref])
+
+  useEffect(() => connectField(write), [write])
+  useFocusEffect(focus)
+  // After a button was reached by Tab, typing goes on without a way back to the field.
+  useEffect(focus, [focus, word, session.help, session.wordIds, remark])
+  useEffect(() => void (menuOpen || focus()), [focus, menuOpen])
+  useEffect(() => {
+    // Indexed while the learner reads the first prompt, so that the first verdict does not wait.
+    const timer = setTimeout(() => lexiconOf(pool), 50)
+    return () => clearTimeout(timer)
+  }, [pool])
+
+  function insert(letter: string): void {
+    const before = readFieldText()
+    const { start, end } = caret() ?? { start: before.length, end: before.length }
+    const text = before.slice(0, start) + letter + before.slice(end)
+    write(text, start + letter.length)
+    typeAnswer(text)
+    focus()
+  }
+
+  const label = t('practice.answer', { language: t(`language.${word.lang}`) })
+  return (
+    <>
+      <PromptCard
+        {...props}
+        mode="writing"
+        counter={<RepCounter {...props} onPress={onToggleMenu} />}
+        crowded={Boolean(finished ?? remark ?? session.help)}
+      >
+        <WritingFeedback {...props} />
+      </PromptCard>
+      <View className="flex-row items-center gap-2">
+        <TextField
+          ref={ref}
+          {...fieldProps}
+          label={label}
+          placeholder={t(`language.${word.lang}`)}
+          writing={WRITINGS[word.lang]}
+          testID="answer-input"
+          className="flex-1"
+          enterKeyHint="go"
+          importantForAutofill="no"
+          disableFullscreenUI
+          onSubmitEditing={({ nativeEvent }) => void submitAnswer(nativeEvent.text, pool)}
+        />
+        <Button
+          square={compact}
+          icon={compact ? (finished ? 'arrow-right' : 'check') : undefined}
+          label={t(finished ? 'practice.next' : 'practice.check')}
+          testID="check"
+          className="max-w-[45%]"
+          onPress={() => submitAnswer(readFieldText(), pool)}
+        />
+      </View>
+      <View className={compact ? 'flex-row gap-2' : 'gap-3'}>
+        {compact && <WordActions {...props} />}
+        <LetterKeys lang={word.lang} onInsert={insert} />
+        {!compact && <WordActions {...props} />}
+      </View>
+    </>
+  )
+}

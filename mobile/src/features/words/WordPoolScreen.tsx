@@ -1,0 +1,119 @@
+import type { FlashListRef } from '@shopify/flash-list'
+import {
+  isTooLong,
+  matchesFilter,
+  MAX_ANSWER_LENGTH,
+  type Word,
+  type WordFilter,
+} from '@vocab/core'
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+import { Button } from '@/components/Button'
+import { Label } from '@/components/Label'
+import { Page } from '@/components/Page'
+import { Placeholder } from '@/components/Placeholder'
+import { Sheet } from '@/components/Sheet'
+import { TextField } from '@/components/TextField'
+import { useTranslator } from '@/i18n'
+import { CategoryChips, LevelChips } from '@/widgets/FilterChips'
+import { withPool, type PoolProps } from '@/widgets/withPool'
+import { WordList } from '@/widgets/WordList'
+import { useSearch } from './useSearch'
+
+const NO_FILTER: WordFilter = { levels: [], categoryIds: [] }
+
+function WordPool({ pool }: PoolProps): ReactElement {
+  const { t } = useTranslator()
+  const list = useRef<FlashListRef<Word>>(null)
+  const [query, setQuery] = useState('')
+  const [filter, setFilter] = useState(NO_FILTER)
+  const [filtering, setFiltering] = useState(false)
+  const found = useSearch(pool, query)
+  const words = useMemo(() => found.filter((word) => matchesFilter(word, filter)), [found, filter])
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [words])
+
+  const isFiltered = filter.levels.length + filter.categoryIds.length > 0
+  const count = t('common.words', { count: words.length })
+  // Anyone may filter by a Premium level or route: its words then show their locks.
+  const filterProps = { filter, onChange: setFilter, allOpen: true, testPrefix: 'pool-' }
+  const clearFilters = isFiltered && (
+    <Button
+      tone="plain"
+      label={t('words.clearFilters')}
+      testID="clear-filters"
+      onPress={() => setFilter(NO_FILTER)}
+    />
+  )
+
+  return (
+    <Page fixed inTabs testID="word-pool">
+      <View className="gap-2 p-4 pb-3">
+        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+          <Label kind="title" role="heading" aria-level={1}>
+            {t('words.title')}
+          </Label>
+          <Label kind="note" color="ink-soft" aria-live="polite" testID="word-count">
+            {count}
+          </Label>
+        </View>
+        <View className="flex-row items-center gap-2">
+          <TextField
+            label={t('words.search')}
+            placeholder={t('words.search')}
+            testID="search"
+            inputMode="search"
+            className="flex-1"
+            onChangeText={setQuery}
+          />
+          <Button
+            square
+            tone={isFiltered ? 'select' : 'plain'}
+            icon="sliders"
+            label={t('words.filters')}
+            testID="open-filters"
+            onPress={() => setFiltering(true)}
+          />
+        </View>
+      </View>
+      <WordList
+        ref={list}
+        words={words}
+        pool={pool}
+        ListEmptyComponent={
+          <Placeholder
+            icon="magnifying-glass"
+            testID="no-words"
+            title={t('words.noMatch')}
+            message={
+              isTooLong(query)
+                ? t('words.tooLong', { limit: MAX_ANSWER_LENGTH })
+                : t('words.noMatchHint')
+            }
+          >
+            {clearFilters}
+          </Placeholder>
+        }
+      />
+      <Sheet
+        visible={filtering}
+        title={t('words.filters')}
+        onClose={() => setFiltering(false)}
+        footer={
+          <>
+            <Button
+              label={t('words.show', { words: count })}
+              testID="close-filters"
+              onPress={() => setFiltering(false)}
+            />
+            {words.length > 0 && clearFilters}
+          </>
+        }
+      >
+        <LevelChips {...filterProps} />
+        <CategoryChips {...filterProps} categories={pool.categories} />
+      </Sheet>
+    </Page>
+  )
+}
+
+export const WordPoolScreen = withPool((props) => <WordPool key={props.pool.lang} {...props} />)

@@ -1,0 +1,60 @@
+import './pluralRules'
+import { directionOf, localeOf, type LangCode } from '@vocab/core'
+import { createInstance } from 'i18next'
+import { english } from './catalogues'
+
+type WithoutPlural<Key> = Key extends `${infer Base}_${'one' | 'other'}` ? Base : Key
+export type MessageKey = WithoutPlural<keyof typeof english>
+
+export interface Translator {
+  lang: LangCode
+  t(key: MessageKey, values?: Record<string, string | number>): string
+  number(value: number): string
+  /** A calendar date (YYYY-MM-DD) or a time, as day and month, with the year if asked. */
+  date(when: string, withYear?: boolean): string
+}
+
+export function createTranslator(lang: LangCode, catalogue: Record<string, string>): Translator {
+  const locale = localeOf(lang)
+  const otherDirection =
+    directionOf(lang) === 'rtl' ? /[^\P{L}\p{Script=Arabic}]/u : /[\u0600-\u06FF]/
+  // Making a formatter costs milliseconds, which start-up spends only if it must.
+  let numbers: Intl.NumberFormat | undefined
+  const number = (value: number): string =>
+    value < 1000
+      ? String(value)
+      : (numbers ??= new Intl.NumberFormat(`${locale}-u-nu-latn`)).format(value)
+
+  const i18n = createInstance()
+  void i18n.init({
+    lng: lang,
+    resources: { [lang]: { translation: catalogue } },
+    fallbackLng: false,
+    initAsync: false,
+    keySeparator: false,
+    nsSeparator: false,
+    interpolation: {
+      escape(value) {
+        if (/^[1-9]\d*$/.test(value)) return number(Number(value))
+        // Isolates keep a word of the other direction from reordering the sentence around it.
+        return otherDirection.test(value) ? `\u2068${value}\u2069` : value
+      },
+    },
+  })
+
+  const dateFormats = new Map<boolean, Intl.DateTimeFormat>()
+  return {
+    lang,
+    t: (key, values) => i18n.t(key, values ?? {}),
+    number,
+    date(when, withYear = false) {
+      const year = withYear ? 'numeric' : undefined
+      const format =
+        dateFormats.get(withYear) ??
+        new Intl.DateTimeFormat(`${locale}-u-nu-latn`, { day: 'numeric', month: 'short', year })
+      dateFormats.set(withYear, format)
+      // Without a time, a date would be read as UTC and could show as the day before.
+      return format.format(new Date(when.includes('T') ? when : `${when}T12:00:00`))
+    },
+  }
+}

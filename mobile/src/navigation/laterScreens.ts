@@ -1,0 +1,16 @@
+// Everything that Home and Onboarding do not need. It is one chunk on web, because Metro moves
+// whatever two chunks share into start-up.
+export { FavoritesScreen } from '@/features/favorites/FavoritesScreen'
+export { PaywallScreen } from '@/features/paywall/PaywallScreen'
+export { PracticeScreen } from '@/features/practice/PracticeScreen'
+export { LanguagesScreen } from '@/features/settings/LanguagesScreen'
+export { SettingsScreen } from '@/features/settings/SettingsScreen'
+export { SetupScreen } from '@/features/setup/SetupScreen'
+export { CallbackScreen } from '@/features/sign-in/CallbackScreen'
+export { SignInScreen } from '@/features/sign-in/SignInScreen'
+export { StatisticsScreen } from '@/features/statistics/StatisticsScreen'
+export { SummaryScreen } from '@/features/summary/SummaryScreen'
+export { WordDetailScreen } from '@/features/words/WordDetailScreen'
+export { WordPoolScreen } from '@/features/words/WordPoolScreen'
+export { ensurePool } from '@/stores/poolStore'
+export { recheckQuietly } from '@/stores/purchaseActions'

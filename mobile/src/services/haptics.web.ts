@@ -1,0 +1,2 @@
+/** A browser's vibration is too coarse for a light tap. */
+export const tapForVerdict = (): void => undefined

@@ -1,0 +1,60 @@
+import { isUnlocked, type Word } from '@vocab/core'
+import type { Pool } from '@vocab/words'
+import { router } from 'expo-router'
+import type { ReactElement, ReactNode } from 'react'
+import { View } from 'react-native'
+import { Label } from '@/components/Label'
+import { Tag } from '@/components/Tag'
+import { Touch } from '@/components/Touch'
+import { useTranslator, WRITINGS } from '@/i18n'
+import { openPaywall } from './leave'
+import { PremiumTag } from './PremiumTag'
+
+export function WordTags({ word, pool }: { word: Word; pool: Pool }): ReactElement {
+  const { t } = useTranslator()
+  return (
+    <>
+      <Tag tone="select" label={word.level} />
+      <Tag label={pool.examNames[word.source] ?? t('words.core')} />
+    </>
+  )
+}
+
+interface WordRowProps {
+  word: Word
+  pool: Pool
+  premium: boolean
+  action?: ReactNode
+}
+
+/** A locked word shows its term and labels, but not what it means. */
+export function WordRow({ word, pool, premium, action }: WordRowProps): ReactElement {
+  const unlocked = isUnlocked(word, premium)
+  const open = (): void => router.push({ pathname: '/word/[id]', params: { id: word.id } })
+  return (
+    <View className="mx-4 mb-2 flex-row items-center gap-2 rounded-md border-2 border-line bg-surface px-3">
+      <Touch
+        testID="word-row"
+        onPress={unlocked ? open : openPaywall}
+        className="min-h-16 flex-1 flex-row items-center gap-2 py-2 active:opacity-60"
+      >
+        <View className="flex-1 items-start">
+          <Label kind="strong" writing={WRITINGS[word.lang]} testID="word-term">
+            {word.term}
+          </Label>
+          {unlocked ? (
+            <Label kind="note" color="ink-soft">
+              {word.prompt}
+            </Label>
+          ) : (
+            <PremiumTag locked />
+          )}
+        </View>
+        <View className="max-w-[45%] items-end gap-1">
+          <WordTags word={word} pool={pool} />
+        </View>
+      </Touch>
+      {action}
+    </View>
+  )
+}

@@ -1,0 +1,59 @@
+import { readdirSync, readFileSync, writeFileSync } from 'node:fs'
+import { writeFile } from 'node:fs/promises'
+import path from 'node:path'
+import { promisify } from 'node:util'
+import { brotliCompress, constants, gzip } from 'node:zlib'
+import { colors } from '@vocab/theme'
+import { generateSW } from 'workbox-build'
+import { expoExport } from './expo'
+
+const [outputDir = 'dist/web'] = process.argv.slice(2)
+
+const MANIFEST = {
+  name: 'Vocabulary Flashcard Practice',
+  short_name: 'Vocabulary',
+  start_url: '/',
+  display: 'standalone',
+  background_color: colors.page,
+  theme_color: colors.page,
+  icons: [192, 512].flatMap((size) =>
+    ['any', 'maskable'].map((purpose) => ({
+      src: `/icon-${size}.png`,
+      sizes: `${size}x${size}`,
+      type: 'image/png',
+      purpose,
+    })),
+  ),
+}
+
+async function compress(file: string): Promise<void> {
+  const content = readFileSync(file)
+  const brotliOptions = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }
+  await writeFile(`${file}.gz`, await promisify(gzip)(content, { level: 9 }))
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(content, brotliOptions))
+}
+
+async function buildWeb(): Promise<void> {
+  expoExport(['web'], outputDir)
+  writeFileSync(path.join(outputDir, 'manifest.webmanifest'), JSON.stringify(MANIFEST))
+  // A new version waits until every tab is closed, so it never changes under a session.
+  await generateSW({
+    globDirectory: outputDir,
+    globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
+    globIgnores: [],
+    swDest: path.join(outputDir, 'sw.js'),
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/health$/],
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
+    inlineWorkboxRuntime: true,
+    clientsClaim: true,
+    sourcemap: false,
+    mode: 'production',
+  })
+  const files = readdirSync(outputDir, { recursive: true, encoding: 'utf8' })
+  const texts = files.filter((file) => /\.(html|js|css|ttf)$/.test(file))
+  await Promise.all(texts.map((file) => compress(path.join(outputDir, file))))
+  console.log(`Built the web app in ${outputDir}`)
+}
+
+void buildWeb()
