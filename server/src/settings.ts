@@ -106,7 +106,13 @@ export function readSettings(
 
   const isDevelopment = text('NODE_ENV') === 'development'
   const apiUrl = url('API_URL', ['https:', 'http:'])
-  const proxyHops = text('TRUST_PROXY') ?? '0'
+  // Trusting every hop would let a client choose its own address.
+  const proxyHops =
+    checked(
+      'TRUST_PROXY',
+      'a number of proxies or their addresses',
+      (value) => !/^(true|false)$/.test(value),
+    ) ?? '0'
 
   return {
     isDevelopment,

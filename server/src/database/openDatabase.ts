@@ -8,7 +8,7 @@ import type { Database, Tables } from './tables'
 export async function openDatabase(location: DatabaseLocation): Promise<Database> {
   const dialect =
     location.kind === 'sqlite'
-      ? createSqliteDialect(location.path)
+      ? await createSqliteDialect(location.path)
       : new MysqlDialect({ pool: createPool(location.url) })
   const database = new Kysely<Tables>({ dialect })
   await migrate(database)
