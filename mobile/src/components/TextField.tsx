@@ -23,7 +23,7 @@ export function TextField(props: TextFieldProps): ReactElement {
       autoCorrect={false}
       spellCheck={false}
       placeholderTextColor={colors['ink-soft']}
-      className={`min-h-12 min-w-0 rounded-md border-2 border-outline bg-surface px-3 text-[1.125rem] font-bold text-ink focus:border-select-edge web:outline-select-edge ${className}`}
+      className={`min-h-12 min-w-0 rounded-md border-2 border-outline bg-surface px-3 text-[1.125rem] font-semibold text-ink focus:border-select-edge web:outline-select-edge ${className}`}
       {...input}
     />
   )

@@ -29,6 +29,7 @@ interface FilterChipProps {
   label: string
   selected: boolean
   testID: string
+  className?: string
   onPress: () => void
 }
 
@@ -41,8 +42,9 @@ function FilterChip({ subject, allOpen, ...chip }: FilterChipProps): ReactElemen
 
 export function LevelChips<F extends WordFilter>(props: FilterProps<F>): ReactElement {
   const { filter, onChange, allOpen, testPrefix = '' } = props
+  const { t } = useTranslator()
   return (
-    <Section title={useTranslator().t('filter.levels')}>
+    <Section title={t('filter.levels')} hint={t('filter.levelsHint')}>
       <Wrap>
         {LEVELS.map((level) => (
           <FilterChip
@@ -50,6 +52,7 @@ export function LevelChips<F extends WordFilter>(props: FilterProps<F>): ReactEl
             subject={level}
             allOpen={allOpen}
             label={level}
+            className="min-w-[30%] grow"
             testID={`${testPrefix}level-${level}`}
             selected={filter.levels.includes(level)}
             onPress={() => onChange({ ...filter, levels: toggled(filter.levels, level) })}

@@ -34,7 +34,7 @@ export function LanguageList({ side, chosen, onChoose }: LanguageListProps): Rea
               writing={WRITINGS[lang]}
               selected={lang === chosen}
               onPress={() => onChoose(lang)}
-              className="grow"
+              className="min-w-[30%] grow"
             />
           ))}
         </Wrap>

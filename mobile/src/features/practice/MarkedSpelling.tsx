@@ -45,14 +45,18 @@ export function MarkedSpelling(props: MarkedSpellingProps): ReactElement {
     <>
       {isMiss && (
         <Label
-          kind="strong"
-          color="danger-ink"
+          kind={look.kind === 'title' ? 'heading' : 'strong'}
+          color={
+            word.lang === 'ar' || difference.typed.every((s) => s.differs)
+              ? 'danger-ink'
+              : 'ink-soft'
+          }
           writing={writing}
           numberOfLines={2}
           testID="attempt"
           className="text-center"
         >
-          {marked(difference.typed, word, 'bg-danger-tint line-through')}
+          {marked(difference.typed, word, 'bg-danger-tint text-danger-ink line-through')}
         </Label>
       )}
       {!isTerm && (

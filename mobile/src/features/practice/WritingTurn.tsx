@@ -63,7 +63,7 @@ export function WritingTurn({ menuOpen, onToggleMenu, ...props }: WritingTurnPro
           ref={ref}
           {...fieldProps}
           label={label}
-          placeholder={t(`language.${word.lang}`)}
+          placeholder={t('practice.answerHint')}
           writing={WRITINGS[word.lang]}
           testID="answer-input"
           className="flex-1"
