@@ -13,9 +13,10 @@ import { useProfile } from '@/stores/profileStore'
 import { StorageNotice } from './StorageNotice'
 import { useStartUp } from './useStartUp'
 
+// The first one is where the stack goes when Onboarding ends.
 // prettier-ignore
 const AFTER_ONBOARDING = [
-  '(tabs)', 'sign-in', 'setup', 'practice', 'summary', 'word/[id]', 'favorites', 'languages', 'paywall',
+  'sign-in', '(tabs)', 'setup', 'practice', 'summary', 'word/[id]', 'favorites', 'languages', 'paywall',
 ]
 
 function Screens(): ReactElement {
@@ -34,7 +35,9 @@ function Screens(): ReactElement {
           <Stack.Screen key={name} name={name} />
         ))}
       </Stack.Protected>
-      <Stack.Screen name="onboarding" />
+      <Stack.Protected guard={!hasProfile}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
     </Stack>
   )
 }

@@ -1,29 +1,20 @@
-import type { LangCode, LanguagePair } from '@vocab/core'
-import { Redirect } from 'expo-router'
+import type { LangCode } from '@vocab/core'
 import { useState, type ReactElement } from 'react'
 import { Banner } from '@/components/Banner'
 import { Page } from '@/components/Page'
 import { deviceLanguage, switchInterfaceTo, useTranslator } from '@/i18n'
-import { chooseLanguages, useProfile } from '@/stores/profileStore'
+import { chooseLanguages } from '@/stores/profileStore'
 import { Brand } from '@/widgets/Brand'
 import { LanguageList, PairFooter } from '@/widgets/PairPicker'
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslator()
-  const profile = useProfile()
   const [nativeLang, setNativeLang] = useState(deviceLanguage)
   const [targetLang, setTargetLang] = useState<LangCode>()
-  const [hasChosen, setHasChosen] = useState(false)
-  if (profile) return <Redirect href={hasChosen ? '/sign-in' : '/'} />
 
   function chooseNative(lang: LangCode): void {
     setNativeLang(lang)
     void switchInterfaceTo(lang)
-  }
-
-  function finish(pair: LanguagePair): Promise<void> {
-    setHasChosen(true)
-    return chooseLanguages(pair)
   }
 
   return (
@@ -35,7 +26,7 @@ export function OnboardingScreen(): ReactElement {
           targetLang={targetLang}
           note={t('onboarding.changeNeedsPremium')}
           testID="onboarding-continue"
-          onContinue={finish}
+          onContinue={chooseLanguages}
         />
       }
     >
