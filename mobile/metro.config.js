@@ -13,6 +13,9 @@ config.transformer.getTransformOptions = async () => ({
   transform: { experimentalImportSupport: true, inlineRequires: true },
 })
 
+// Parentheses make V8 compile each module once, as the script streams in, and not parse it twice.
+config.transformer.minifierConfig.output.wrap_func_args = true
+
 module.exports = withNativeWind(config, {
   input: './global.css',
   inlineRem: 16,

@@ -33,7 +33,7 @@ const MOVES = {
   draft: async () => (typeAnswer('Entw'), flushDraft(), practice.pause()),
   reveal: practice.reveal,
   skip: practice.skip,
-  known: () => practice.markKnown(currentWord(pool)),
+  known: practice.markKnown,
   undoKnown: practice.undoMarkKnown,
   fewerReps: () => practice.changeReps(-1),
   moreReps: () => practice.changeReps(1),

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Icon, type IconName } from './Icon'
 import { Label } from './Label'
@@ -16,7 +16,7 @@ interface ButtonProps extends TouchProps {
   square?: boolean
 }
 
-export function Button(props: ButtonProps): ReactElement {
+export const Button = memo(function Button(props: ButtonProps): ReactElement {
   const { label, tone = 'primary', icon, writing, small, square, className = '', ...touch } = props
   const { box, ink } = TONES[touch.disabled ? 'muted' : tone]
   const size = square ? 'h-[37px] w-10' : small ? 'min-h-[37px] px-3' : 'min-h-[43px] px-4'
@@ -41,4 +41,4 @@ export function Button(props: ButtonProps): ReactElement {
       </View>
     </Touch>
   )
-}
+})

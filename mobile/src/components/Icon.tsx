@@ -1,7 +1,7 @@
 import createIconSet from '@expo/vector-icons/createIconSet'
 import solidFont from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/FontAwesome6_Solid.ttf'
 import { colors, type ColorRole } from '@vocab/theme'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { useWriting } from './writing'
 
@@ -68,7 +68,11 @@ interface IconProps {
 }
 
 /** Decoration only: whatever holds an icon carries the label. */
-export function Icon({ name, color = 'ink', size = 16 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  color = 'ink',
+  size = 16,
+}: IconProps): ReactElement {
   const mirrored = useWriting().dir === 'rtl' && POINTS_FORWARD_OR_BACK.includes(name)
   return (
     <View
@@ -83,4 +87,4 @@ export function Icon({ name, color = 'ink', size = 16 }: IconProps): ReactElemen
       <Glyph name={name} color={colors[color]} size={size} />
     </View>
   )
-}
+})

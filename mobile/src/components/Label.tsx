@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { Text, type TextProps } from 'react-native'
 import { useWriting, writingStyle, type Writing } from './writing'
 
@@ -32,16 +32,18 @@ export interface LabelProps extends TextProps {
   writing?: Writing
 }
 
-export function Label(props: LabelProps): ReactElement {
+export const Label = memo(function Label(props: LabelProps): ReactElement {
   const ownWriting = useWriting()
   const { kind = 'body', color = 'ink', writing = ownWriting, className = '', ...text } = props
   return (
     <Text
-      {...writing}
+      // The page has the interface's tag already, and react-native-web parses each tag it is given.
+      lang={writing === ownWriting ? undefined : writing.lang}
+      dir={writing.dir}
       accessibilityLanguage={writing.lang}
       style={writingStyle(writing)}
       className={`max-w-full shrink ${KINDS[kind]} ${COLORS[color]} ${className}`}
       {...text}
     />
   )
-}
+})

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 
 interface ProgressBarProps {
@@ -7,7 +7,11 @@ interface ProgressBarProps {
   max: number
 }
 
-export function ProgressBar({ label, value, max }: ProgressBarProps): ReactElement {
+export const ProgressBar = memo(function ProgressBar({
+  label,
+  value,
+  max,
+}: ProgressBarProps): ReactElement {
   return (
     <View
       role="progressbar"
@@ -23,4 +27,4 @@ export function ProgressBar({ label, value, max }: ProgressBarProps): ReactEleme
       />
     </View>
   )
-}
+})

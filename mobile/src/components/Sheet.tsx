@@ -7,7 +7,6 @@ import { useReducedMotion } from './useReducedMotion'
 import { useWriting } from './writing'
 
 interface SheetProps {
-  visible: boolean
   title: string
   onClose: () => void
   /** Stays in view while the rest scrolls. */
@@ -15,13 +14,12 @@ interface SheetProps {
   children: ReactNode
 }
 
-export function Sheet({ visible, title, onClose, footer, children }: SheetProps): ReactElement {
+export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets()
   return (
     <Modal
       transparent
       statusBarTranslucent
-      visible={visible}
       aria-label={title}
       animationType={useReducedMotion() ? 'none' : 'fade'}
       onRequestClose={onClose}

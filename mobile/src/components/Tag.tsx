@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Icon, type IconName } from './Icon'
 import { Label } from './Label'
@@ -11,7 +11,12 @@ interface TagProps {
   testID?: string
 }
 
-export function Tag({ label, tone = 'muted', icon, testID }: TagProps): ReactElement {
+export const Tag = memo(function Tag({
+  label,
+  tone = 'muted',
+  icon,
+  testID,
+}: TagProps): ReactElement {
   const { box, ink } = TONES[tone]
   return (
     <View
@@ -24,4 +29,4 @@ export function Tag({ label, tone = 'muted', icon, testID }: TagProps): ReactEle
       </Label>
     </View>
   )
-}
+})

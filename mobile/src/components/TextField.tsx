@@ -1,5 +1,5 @@
 import { colors } from '@vocab/theme'
-import type { ReactElement, Ref } from 'react'
+import { memo, type ReactElement, type Ref } from 'react'
 import { TextInput, type TextInputProps } from 'react-native'
 import { useWriting, writingStyle, type Writing } from './writing'
 
@@ -10,7 +10,7 @@ interface TextFieldProps extends TextInputProps {
 }
 
 /** A field that leaves typed text alone: no capitals, corrections or suggestions. */
-export function TextField(props: TextFieldProps): ReactElement {
+export const TextField = memo(function TextField(props: TextFieldProps): ReactElement {
   const ownWriting = useWriting()
   const { label, writing = ownWriting, className = '', ...input } = props
   return (
@@ -27,4 +27,4 @@ export function TextField(props: TextFieldProps): ReactElement {
       {...input}
     />
   )
-}
+})

@@ -45,7 +45,11 @@ export function createTranslator(lang: LangCode, catalogue: Record<string, strin
   const dateFormats = new Map<boolean, Intl.DateTimeFormat>()
   return {
     lang,
-    t: (key, values) => i18n.t(key, values ?? {}),
+    t(key, values) {
+      if (values) return i18n.t(key, values)
+      // Most messages have nothing to fill in, and a list asks for them on every row.
+      return catalogue[key] ?? key
+    },
     number,
     date(when, withYear = false) {
       const year = withYear ? 'numeric' : undefined

@@ -66,10 +66,12 @@ export const skip = (): Shown =>
     remark: currentWordId(session) === currentWordId(before) ? { kind: 'lastWord' } : null,
   }))
 
-export function markKnown(word: Word): Shown {
-  const wasKnown = readMark(word)?.known ?? false
-  return actOnShownWord({ type: 'markKnown' }, (_, session) => ({
-    beforeKnown: { session, wordId: word.id, wasKnown },
+export function markKnown(): Shown {
+  const { session } = latestView()
+  const wordId = (session && currentWordId(session)) ?? ''
+  const wasKnown = (session && readMark({ id: wordId, lang: session.targetLang })?.known) ?? false
+  return actOnShownWord({ type: 'markKnown' }, (_, before) => ({
+    beforeKnown: { session: before, wordId, wasKnown },
   }))
 }
 

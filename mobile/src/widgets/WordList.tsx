@@ -2,6 +2,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import type { Word } from '@vocab/core'
 import type { Pool } from '@vocab/words'
 import { useCallback, type ReactElement, type Ref } from 'react'
+import { Platform } from 'react-native'
 import { Button } from '@/components/Button'
 import { usePremium } from '@/stores/premiumStore'
 import { WordRow } from './WordRow'
@@ -17,6 +18,8 @@ interface WordListProps extends Pick<
   ref?: Ref<FlashListRef<Word>>
 }
 
+/** Each search key redraws every row, and the web's default keeps a second screenful of them. */
+const DRAW_DISTANCE = Platform.select({ web: 80 })
 const KEEP_TOP = { disabled: true }
 
 export function WordList({ words, pool, removal, ...list }: WordListProps): ReactElement {
@@ -47,6 +50,7 @@ export function WordList({ words, pool, removal, ...list }: WordListProps): Reac
     <FlashList
       data={words}
       tabIndex={0}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderItem}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_TOP}

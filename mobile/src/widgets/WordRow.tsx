@@ -1,7 +1,7 @@
-import { isUnlocked, type Word } from '@vocab/core'
+import { isUnlocked, type Level, type Word } from '@vocab/core'
 import type { Pool } from '@vocab/words'
 import { router } from 'expo-router'
-import type { ReactElement, ReactNode } from 'react'
+import { memo, type ComponentProps, type ReactElement, type ReactNode } from 'react'
 import { View } from 'react-native'
 import { Label } from '@/components/Label'
 import { Tag } from '@/components/Tag'
@@ -10,15 +10,24 @@ import { useTranslator, WRITINGS } from '@/i18n'
 import { openPaywall } from './leave'
 import { PremiumTag } from './PremiumTag'
 
-export function WordTags({ word, pool }: { word: Word; pool: Pool }): ReactElement {
+export function WordTags({ level, examName }: { level: Level; examName?: string }): ReactElement {
   const { t } = useTranslator()
   return (
     <>
-      <Tag tone="select" label={word.level} />
-      <Tag label={pool.examNames[word.source] ?? t('words.core')} />
+      <Tag tone="select" label={level} />
+      <Tag label={examName ?? t('words.core')} />
     </>
   )
 }
+
+// A recycled row usually keeps its labels, and a search key redraws every row.
+const TagColumn = memo(function TagColumn(props: ComponentProps<typeof WordTags>): ReactElement {
+  return (
+    <View className="max-w-[45%] items-end gap-1">
+      <WordTags {...props} />
+    </View>
+  )
+})
 
 interface WordRowProps {
   word: Word
@@ -31,29 +40,31 @@ interface WordRowProps {
 export function WordRow({ word, pool, premium, action }: WordRowProps): ReactElement {
   const unlocked = isUnlocked(word, premium)
   const open = (): void => router.push({ pathname: '/word/[id]', params: { id: word.id } })
-  return (
-    <View className="mx-4 mb-2 flex-row items-center gap-2 rounded-md border-2 border-line bg-surface px-3">
-      <Touch
-        testID="word-row"
-        onPress={unlocked ? open : openPaywall}
-        className="min-h-16 flex-1 flex-row items-center gap-2 py-2 active:opacity-60"
-      >
-        <View className="flex-1 items-start">
-          <Label kind="strong" writing={WRITINGS[word.lang]} testID="word-term">
-            {word.term}
+  const row = (
+    <Touch
+      testID="word-row"
+      onPress={unlocked ? open : openPaywall}
+      className={`min-h-[68px] flex-row items-center gap-2 rounded-md border-2 border-line bg-surface px-3 py-2 active:opacity-60 ${action ? 'flex-1' : 'mx-4 mb-2'}`}
+    >
+      <View className="flex-1 items-start">
+        <Label kind="strong" writing={WRITINGS[word.lang]} testID="word-term">
+          {word.term}
+        </Label>
+        {unlocked ? (
+          <Label kind="note" color="ink-soft">
+            {word.prompt}
           </Label>
-          {unlocked ? (
-            <Label kind="note" color="ink-soft">
-              {word.prompt}
-            </Label>
-          ) : (
-            <PremiumTag locked />
-          )}
-        </View>
-        <View className="max-w-[45%] items-end gap-1">
-          <WordTags word={word} pool={pool} />
-        </View>
-      </Touch>
+        ) : (
+          <PremiumTag locked />
+        )}
+      </View>
+      <TagColumn level={word.level} examName={pool.examNames[word.source]} />
+    </Touch>
+  )
+  if (!action) return row
+  return (
+    <View className="mx-4 mb-2 flex-row items-center gap-2">
+      {row}
       {action}
     </View>
   )

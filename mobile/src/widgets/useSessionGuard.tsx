@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import { useState, type ReactNode } from 'react'
 import { Button } from '@/components/Button'
 import { Label } from '@/components/Label'
 import { Sheet } from '@/components/Sheet'
@@ -8,7 +8,7 @@ import { useHasOpenSession } from '@/stores/sessionStore'
 interface SessionGuard {
   /** Runs the action at once, or asks first if a session is paused. */
   attempt: () => void
-  question: ReactElement
+  question: ReactNode
 }
 
 export function useSessionGuard(action: () => unknown): SessionGuard {
@@ -24,8 +24,8 @@ export function useSessionGuard(action: () => unknown): SessionGuard {
 
   return {
     attempt: () => void (hasOpenSession ? setAsking(true) : action()),
-    question: (
-      <Sheet visible={asking} title={t('replace.title')} onClose={close}>
+    question: asking && (
+      <Sheet title={t('replace.title')} onClose={close}>
         <Label color="ink-soft">{t('replace.message')}</Label>
         <Button
           tone="danger"

@@ -43,7 +43,7 @@ export function FlashcardTurn(props: TurnProps): ReactElement {
         )}
         <Button ref={mainButton} className="flex-1" {...main} />
       </View>
-      <WordActions {...props} />
+      <WordActions compact={props.compact} />
     </>
   )
 }

@@ -1,6 +1,6 @@
 import type { LangCode } from '@vocab/core'
 import { specialLettersOf } from '@vocab/core/grading'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { ScrollView } from 'react-native'
 import { Label } from '@/components/Label'
 import { Touch } from '@/components/Touch'
@@ -14,7 +14,10 @@ interface LetterKeysProps {
   onInsert: (letter: string) => void
 }
 
-export function LetterKeys({ lang, onInsert }: LetterKeysProps): ReactElement | null {
+export const LetterKeys = memo(function LetterKeys({
+  lang,
+  onInsert,
+}: LetterKeysProps): ReactElement | null {
   const { t } = useTranslator()
   const letters = specialLettersOf(lang)
   if (letters.length === 0) return null
@@ -41,4 +44,4 @@ export function LetterKeys({ lang, onInsert }: LetterKeysProps): ReactElement | 
       ))}
     </ScrollView>
   )
-}
+})

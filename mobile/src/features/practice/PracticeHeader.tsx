@@ -1,5 +1,5 @@
 import { isUnlocked } from '@vocab/core'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Icon } from '@/components/Icon'
@@ -11,7 +11,12 @@ import { pause } from '@/stores/practiceActions'
 import { goHome, openPaywall } from '@/widgets/leave'
 import type { Turn } from './turn'
 
-function FavoriteButton({ turn: { word, premium } }: { turn: Turn }): ReactElement {
+const exit = (): Promise<void> => pause().then(goHome)
+
+const FavoriteButton = memo(function FavoriteButton(
+  props: Pick<Turn, 'word' | 'premium'>,
+): ReactElement {
+  const { word, premium } = props
   const { t } = useTranslator()
   const unlocked = isUnlocked('favorites', premium)
   const favorite = (useMark(word)?.favorite ?? false) && unlocked
@@ -37,7 +42,7 @@ function FavoriteButton({ turn: { word, premium } }: { turn: Turn }): ReactEleme
       )}
     </View>
   )
-}
+})
 
 interface PracticeHeaderProps {
   turn: Turn
@@ -61,7 +66,7 @@ export function PracticeHeader({
         icon="xmark"
         label={t('practice.exit')}
         testID="exit-session"
-        onPress={() => pause().then(goHome)}
+        onPress={exit}
       />
       <View className="flex-1 gap-0.5">
         <Label
@@ -76,7 +81,7 @@ export function PracticeHeader({
         </Label>
         <ProgressBar label={t('practice.progress')} value={index} max={total} />
       </View>
-      <FavoriteButton turn={turn} />
+      <FavoriteButton word={turn.word} premium={turn.premium} />
       <Button
         square
         tone={menuOpen ? 'select' : 'plain'}

@@ -1,5 +1,5 @@
 import { quizOptions } from '@vocab/core'
-import { useEffect, useMemo, useState, type ReactElement } from 'react'
+import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Page } from '@/components/Page'
 import { showNextWord } from '@/stores/practiceActions'
@@ -42,7 +42,7 @@ export function PracticeLayout({ turn }: { turn: Turn }): ReactElement {
     () => (mode === 'quiz' ? quizOptions(word, pool.words, session.id) : null),
     [mode, word, pool, session.id],
   )
-  const toggleMenu = (): void => setMenuOpen(!menuOpen)
+  const toggleMenu = useCallback(() => setMenuOpen((open) => !open), [])
   const props = { turn, compact }
 
   return (

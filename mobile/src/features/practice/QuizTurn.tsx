@@ -60,7 +60,7 @@ export function QuizTurn({ options, ...props }: TurnProps & { options: Word[] })
           onPress={showNextWord}
         />
       ) : (
-        <WordActions {...props} />
+        <WordActions compact={props.compact} />
       )}
     </>
   )

@@ -1,18 +1,23 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { useTranslator } from '@/i18n'
 import { markKnown, reveal, skip } from '@/stores/practiceActions'
-import type { TurnProps } from './turn'
 
-export function WordActions({ turn, compact }: TurnProps): ReactElement {
+interface WordActionsProps {
+  compact: boolean
+  /** While a finished word is shown, these would act on the next one, unseen. */
+  disabled?: boolean
+}
+
+export const WordActions = memo(function WordActions(props: WordActionsProps): ReactElement {
+  const { compact, disabled } = props
   const { t } = useTranslator()
-  // While a finished word is shown, these would act on the next one, unseen.
   const common = {
     small: true,
     square: compact,
     tone: 'plain',
-    disabled: turn.finished !== null,
+    disabled,
     className: compact ? '' : 'grow',
   } as const
   return (
@@ -36,8 +41,8 @@ export function WordActions({ turn, compact }: TurnProps): ReactElement {
         icon="circle-check"
         label={t('practice.markKnown')}
         testID="mark-known"
-        onPress={() => markKnown(turn.word)}
+        onPress={markKnown}
       />
     </View>
   )
-}
+})

@@ -1,6 +1,6 @@
 import { useFocusEffect } from 'expo-router'
 import { useCallback, useEffect, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { View, type TextInputSubmitEditingEvent } from 'react-native'
 import { Button } from '@/components/Button'
 import { TextField } from '@/components/TextField'
 import { useTranslator, WRITINGS } from '@/i18n'
@@ -25,7 +25,7 @@ export function WritingTurn({ menuOpen, onToggleMenu, ...props }: WritingTurnPro
   const { pool, session, word, finished, remark } = turn
   const { t } = useTranslator()
   const { ref, write, caret, props: fieldProps } = useAnswerField()
-  const focus = useCallback(() => ref.current?.focus(), [ref])
+  const focus = useCallback(() => void (ref.current?.isFocused() || ref.current?.focus()), [ref])
 
   useEffect(() => connectField(write), [write])
   useFocusEffect(focus)
@@ -38,15 +38,24 @@ export function WritingTurn({ menuOpen, onToggleMenu, ...props }: WritingTurnPro
     return () => clearTimeout(timer)
   }, [pool])
 
-  function insert(letter: string): void {
-    const before = readFieldText()
-    const { start, end } = caret() ?? { start: before.length, end: before.length }
-    const text = before.slice(0, start) + letter + before.slice(end)
-    write(text, start + letter.length)
-    typeAnswer(text)
-    focus()
-  }
+  const insert = useCallback(
+    (letter: string) => {
+      const before = readFieldText()
+      const { start, end } = caret() ?? { start: before.length, end: before.length }
+      const text = before.slice(0, start) + letter + before.slice(end)
+      write(text, start + letter.length)
+      typeAnswer(text)
+      focus()
+    },
+    [caret, write, focus],
+  )
+  const submit = useCallback(
+    ({ nativeEvent }: TextInputSubmitEditingEvent) => void submitAnswer(nativeEvent.text, pool),
+    [pool],
+  )
+  const check = useCallback(() => submitAnswer(readFieldText(), pool), [pool])
 
+  const actions = <WordActions compact={compact} disabled={finished !== null} />
   const label = t('practice.answer', { language: t(`language.${word.lang}`) })
   return (
     <>
@@ -70,7 +79,7 @@ export function WritingTurn({ menuOpen, onToggleMenu, ...props }: WritingTurnPro
           enterKeyHint="go"
           importantForAutofill="no"
           disableFullscreenUI
-          onSubmitEditing={({ nativeEvent }) => void submitAnswer(nativeEvent.text, pool)}
+          onSubmitEditing={submit}
         />
         <Button
           square={compact}
@@ -78,13 +87,13 @@ export function WritingTurn({ menuOpen, onToggleMenu, ...props }: WritingTurnPro
           label={t(finished ? 'practice.next' : 'practice.check')}
           testID="check"
           className="max-w-[45%]"
-          onPress={() => submitAnswer(readFieldText(), pool)}
+          onPress={check}
         />
       </View>
       <View className={compact ? 'flex-row gap-2' : 'gap-3'}>
-        {compact && <WordActions {...props} />}
+        {compact && actions}
         <LetterKeys lang={word.lang} onInsert={insert} />
-        {!compact && <WordActions {...props} />}
+        {!compact && actions}
       </View>
     </>
   )

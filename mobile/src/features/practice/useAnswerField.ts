@@ -41,11 +41,12 @@ export function useAnswerField(): AnswerField {
     typeAnswer(text)
   }
 
+  const readCaret = useCallback(() => selection.current, [])
   const { text, caret } = written
   return {
     ref,
     write,
-    caret: () => selection.current,
+    caret: readCaret,
     props: {
       defaultValue: text,
       ...(caret !== undefined && { value: text, selection: { start: caret, end: caret } }),

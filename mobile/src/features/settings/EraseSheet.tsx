@@ -29,7 +29,7 @@ export function EraseSheet({ scope, onClose }: EraseSheetProps): ReactElement {
 
   if (!isLastStep) {
     return (
-      <Sheet visible title={t(`erase.${scope}`)} onClose={onClose}>
+      <Sheet title={t(`erase.${scope}`)} onClose={onClose}>
         <Label color="ink-soft">{t(`erase.${scope}Message`)}</Label>
         <Label color="ink-soft">{t('erase.subscription')}</Label>
         {cancel}
@@ -44,7 +44,7 @@ export function EraseSheet({ scope, onClose }: EraseSheetProps): ReactElement {
   }
   // Cancel takes the place where Continue was, so that a double tap deletes nothing.
   return (
-    <Sheet visible title={t('erase.sure')} onClose={() => busy || onClose()}>
+    <Sheet title={t('erase.sure')} onClose={() => busy || onClose()}>
       <Label color="ink-soft">{t('erase.final')}</Label>
       {failure && <Notice message={t(`failure.${failure}`)} testID="erase-error" />}
       <Button

@@ -37,7 +37,7 @@ function WordDetail({ word, pool }: { word: Word; pool: Pool }): ReactElement {
     <Page testID="word-detail" header={<BackHeader title={t('word.title')} />}>
       <Card className="items-center">
         <Wrap className="justify-center">
-          <WordTags word={word} pool={pool} />
+          <WordTags level={word.level} examName={pool.examNames[word.source]} />
           <Tag label={t(`pos.${word.pos}`)} />
         </Wrap>
         <WordAnswer word={word} color="ink" withExample />

@@ -6,7 +6,7 @@ import {
   type Word,
   type WordFilter,
 } from '@vocab/core'
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react'
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Label } from '@/components/Label'
@@ -30,7 +30,10 @@ function WordPool({ pool }: PoolProps): ReactElement {
   const [filtering, setFiltering] = useState(false)
   const found = useSearch(pool, query)
   const words = useMemo(() => found.filter((word) => matchesFilter(word, filter)), [found, filter])
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [words])
+  useEffect(() => {
+    if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop()
+  }, [words])
+  const openFilters = useCallback(() => setFiltering(true), [])
 
   const isFiltered = filter.levels.length + filter.categoryIds.length > 0
   const count = t('common.words', { count: words.length })
@@ -71,7 +74,7 @@ function WordPool({ pool }: PoolProps): ReactElement {
             icon="sliders"
             label={t('words.filters')}
             testID="open-filters"
-            onPress={() => setFiltering(true)}
+            onPress={openFilters}
           />
         </View>
       </View>
@@ -94,24 +97,25 @@ function WordPool({ pool }: PoolProps): ReactElement {
           </Placeholder>
         }
       />
-      <Sheet
-        visible={filtering}
-        title={t('words.filters')}
-        onClose={() => setFiltering(false)}
-        footer={
-          <>
-            <Button
-              label={t('words.show', { words: count })}
-              testID="close-filters"
-              onPress={() => setFiltering(false)}
-            />
-            {words.length > 0 && clearFilters}
-          </>
-        }
-      >
-        <LevelChips {...filterProps} />
-        <CategoryChips {...filterProps} categories={pool.categories} />
-      </Sheet>
+      {filtering && (
+        <Sheet
+          title={t('words.filters')}
+          onClose={() => setFiltering(false)}
+          footer={
+            <>
+              <Button
+                label={t('words.show', { words: count })}
+                testID="close-filters"
+                onPress={() => setFiltering(false)}
+              />
+              {words.length > 0 && clearFilters}
+            </>
+          }
+        >
+          <LevelChips {...filterProps} />
+          <CategoryChips {...filterProps} categories={pool.categories} />
+        </Sheet>
+      )}
     </Page>
   )
 }
