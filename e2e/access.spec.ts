@@ -15,16 +15,13 @@ test.use({
 function findLayoutFaults(allowsBrokenWords: boolean): string[] {
   const faults: string[] = []
   const isShown = (node: Element) => node.checkVisibility() && !node.closest('[aria-hidden=true]')
-  const isLetterRow = (node: Element) =>
-    node.querySelector(':scope > * > [data-testid^=letter-]') !== null
   for (const node of [...document.querySelectorAll<HTMLElement>('body *')].filter(isShown)) {
     const name = node.dataset.testid ?? node.textContent.slice(0, 40)
     const { width, height } = node.getBoundingClientRect()
     const scrolls = /auto|scroll/.test(
       getComputedStyle(node).overflowX + getComputedStyle(node).overflowY,
     )
-    if (scrolls && node.scrollWidth > node.clientWidth + 1 && !isLetterRow(node))
-      faults.push(`scrolls sideways: ${name}`)
+    if (scrolls && node.scrollWidth > node.clientWidth + 1) faults.push(`scrolls sideways: ${name}`)
     if (
       node.matches(
         'input, [role=button], [role=checkbox], [role=radio], [role=switch], [role=tab], [role=slider]',
@@ -32,7 +29,6 @@ function findLayoutFaults(allowsBrokenWords: boolean): string[] {
     ) {
       if (Math.min(width, height) < 43.5) faults.push(`under 44 px: ${name}`)
     }
-    if (node.closest('[data-testid^=letter-]')) continue
     const box = (
       node.closest('[role=button], [role=checkbox], [role=radio], [role=tab]') ?? document.body
     ).getBoundingClientRect()

@@ -32,7 +32,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
         />
         <View
           className="w-full max-w-column shrink rounded-t-xl bg-surface"
-          style={{ marginTop: top, paddingBottom: bottom }}
+          style={{ marginTop: top + 24, paddingBottom: bottom }}
         >
           <ScrollView contentContainerClassName="gap-3 p-5">
             <Label kind="title" role="heading" aria-level={2}>

@@ -13,7 +13,7 @@ export function Stat({ value, label, color, testID }: StatProps): ReactElement {
   return (
     <View
       accessible
-      className="max-w-full grow min-w-[30%] items-center rounded-md bg-page px-2 py-3"
+      className="max-w-full grow min-w-[30%] items-center rounded-md bg-page px-1 py-3"
     >
       <Label kind="title" color={color} testID={testID}>
         {value}

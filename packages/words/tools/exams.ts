@@ -132,10 +132,15 @@ export const EXAMS: Record<LangCode, Exam[]> = {
   ],
 }
 
-/** The levels that a word may have, by the band that its language's list gives it. */
+/**
+ * The levels that a word may have, by the band that its language's list gives it, easiest first.
+ * JLPT's are the official ones. HSK's run from its owner's claim to one level lower, where
+ * European teachers' bodies put it.
+ */
+// prettier-ignore
 export const LEVELS_BY_BAND: Partial<Record<LangCode, Record<string, Level[]>>> = {
-  zh: { 1: ['A1'], 2: ['A2'], 3: ['B1'], 4: ['B2'], 5: ['C1'], 6: ['C2'] },
-  ja: { N5: ['A1'], N4: ['A2'], N3: ['B1'], N2: ['B2'], N1: ['C1', 'C2'] },
+  zh: { 1: ['A1'], 2: ['A1', 'A2'], 3: ['A2', 'B1'], 4: ['B1', 'B2'], 5: ['B2', 'C1'], 6: ['C1', 'C2'] },
+  ja: { N5: ['A1'], N4: ['A2'], N3: ['A2', 'B1'], N2: ['B1', 'B2'], N1: ['B2', 'C1', 'C2'] },
   ko: { A: ['A1', 'A2'], B: ['B1', 'B2'], C: ['C1', 'C2'] },
 }
 

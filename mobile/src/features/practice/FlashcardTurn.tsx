@@ -4,7 +4,7 @@ import { Button } from '@/components/Button'
 import { Spoken } from '@/components/Spoken'
 import { useTranslator } from '@/i18n'
 import { flip, gradeFlashcard } from '@/stores/practiceActions'
-import { WordAnswer } from '@/widgets/WordAnswer'
+import { WordAnswer, WordExample } from '@/widgets/WordAnswer'
 import { PromptCard } from './PromptCard'
 import type { TurnProps } from './turn'
 import { useKeyboardStart } from './useKeyboardStart'
@@ -27,7 +27,8 @@ export function FlashcardTurn(props: TurnProps): ReactElement {
     <>
       <PromptCard {...props} mode="flashcard" crowded={side !== undefined}>
         <Spoken says={side ? word.term : ''} className="items-center gap-1">
-          {side && <WordAnswer word={word} withExample />}
+          {side && <WordAnswer word={word} />}
+          {side && <WordExample word={word} />}
           {remark?.kind === 'lastWord' && <LastWordNote />}
         </Spoken>
       </PromptCard>
@@ -43,7 +44,7 @@ export function FlashcardTurn(props: TurnProps): ReactElement {
         )}
         <Button ref={mainButton} className="flex-1" {...main} />
       </View>
-      <WordActions compact={props.compact} />
+      <WordActions cramped={props.cramped} />
     </>
   )
 }

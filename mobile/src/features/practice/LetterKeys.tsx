@@ -1,7 +1,7 @@
 import type { LangCode } from '@vocab/core'
 import { specialLettersOf } from '@vocab/core/grading'
 import { memo, type ReactElement } from 'react'
-import { ScrollView } from 'react-native'
+import { ScrollView, View } from 'react-native'
 import { Label } from '@/components/Label'
 import { Touch } from '@/components/Touch'
 import { useTranslator, WRITINGS } from '@/i18n'
@@ -11,37 +11,40 @@ const shownForm = (letter: string): string => (/\p{M}/u.test(letter) ? `◌${let
 
 interface LetterKeysProps {
   lang: LangCode
+  inOneRow: boolean
   onInsert: (letter: string) => void
 }
 
 export const LetterKeys = memo(function LetterKeys({
   lang,
+  inOneRow,
   onInsert,
 }: LetterKeysProps): ReactElement | null {
   const { t } = useTranslator()
   const letters = specialLettersOf(lang)
   if (letters.length === 0) return null
+  const keys = letters.map((letter) => (
+    <Touch
+      key={letter}
+      aria-label={t('practice.insert', { letter })}
+      testID={`letter-${letter}`}
+      onPress={() => onInsert(letter)}
+      className="min-h-11 min-w-11 items-center justify-center rounded-sm border-2 border-line bg-sunken active:bg-line"
+    >
+      <Label kind="title" writing={WRITINGS[lang]}>
+        {shownForm(letter)}
+      </Label>
+    </Touch>
+  ))
+  if (!inOneRow) return <View className="flex-row flex-wrap gap-1">{keys}</View>
   return (
     <ScrollView
       horizontal
       keyboardShouldPersistTaps="always"
-      showsHorizontalScrollIndicator={false}
       className="shrink grow-0"
-      contentContainerClassName="gap-1"
+      contentContainerClassName="gap-1.5"
     >
-      {letters.map((letter) => (
-        <Touch
-          key={letter}
-          aria-label={t('practice.insert', { letter })}
-          testID={`letter-${letter}`}
-          onPress={() => onInsert(letter)}
-          className="min-h-11 min-w-11 items-center justify-center rounded-sm border-2 border-line bg-sunken active:bg-line"
-        >
-          <Label kind="heading" writing={WRITINGS[lang]}>
-            {shownForm(letter)}
-          </Label>
-        </Touch>
-      ))}
+      {keys}
     </ScrollView>
   )
 })

@@ -2,75 +2,72 @@ import type { Word } from '@vocab/core'
 import { markDifference, type Segment } from '@vocab/core/grading'
 import type { ReactElement, ReactNode } from 'react'
 import { Text } from 'react-native'
-import { Label, type LabelProps } from '@/components/Label'
+import { Label } from '@/components/Label'
 import { WRITINGS } from '@/i18n'
-import { WordAnswer } from '@/widgets/WordAnswer'
+import { WordAnswer, type AnswerParts } from '@/widgets/WordAnswer'
 
-/** Lines as well as colour mark a difference. Split Arabic text would lose its joins on Android. */
-function marked(segments: Segment[], word: Word, className: string): ReactNode {
-  const agrees = segments.some(({ differs }) => !differs)
-  if (word.lang === 'ar' || !agrees) return segments.map(({ text }) => text).join('')
-  return segments.map(({ text, differs }, index) =>
-    differs ? (
+// Lines as well as colour mark a difference.
+const TYPED_MARK = 'bg-danger-tint text-danger-ink line-through'
+const RIGHT_MARK = 'bg-amber-tint text-ink underline'
+
+/** The runs between two offsets of the text, with those that differ marked. */
+function marked(segments: Segment[], className: string, from = 0, to = Infinity): ReactNode {
+  let offset = 0
+  return segments.map(({ text: whole, differs }, index) => {
+    const text = whole.slice(Math.max(0, from - offset), Math.max(0, to - offset))
+    offset += whole.length
+    if (!differs || text === '') return text
+    return (
       <Text key={index} testID="difference" className={className}>
         {text}
       </Text>
-    ) : (
-      text
-    ),
-  )
+    )
+  })
 }
 
-interface MarkedSpellingProps extends Pick<LabelProps, 'kind'> {
+function markedParts(segments: Segment[], expected: string, { term }: Word): Partial<AnswerParts> {
+  if (!expected.endsWith(term)) return { aside: marked(segments, RIGHT_MARK) }
+  const termStart = expected.length - term.length
+  return {
+    term: marked(segments, RIGHT_MARK, termStart),
+    ...(termStart > 0 && { article: marked(segments, RIGHT_MARK, 0, termStart) }),
+  }
+}
+
+interface MarkedSpellingProps {
   word: Word
   typed: string
   expected: string
   /** A miss shows the attempt above the right form. */
   isMiss: boolean
-  withExample: boolean
+  kind: 'heading' | 'title'
 }
 
 export function MarkedSpelling(props: MarkedSpellingProps): ReactElement {
-  const { word, typed, expected, isMiss, ...look } = props
-  const writing = WRITINGS[word.lang]
+  const { word, typed, expected, isMiss, kind } = props
   const difference = markDifference(typed, expected, word.lang)
-  const rightForm = marked(difference.expected, word, 'bg-amber-tint text-ink underline')
-  const isTerm = expected === word.term
-  const answer = (
-    <WordAnswer word={word} color="primary-ink" {...look}>
-      {isTerm ? rightForm : undefined}
-    </WordAnswer>
-  )
+  // Split Arabic would lose its joins on Android, and marking every letter would say nothing.
+  const isMarked = word.lang !== 'ar' && difference.typed.some(({ differs }) => !differs)
   return (
     <>
       {isMiss && (
         <Label
-          kind={look.kind === 'title' ? 'heading' : 'strong'}
-          color={
-            word.lang === 'ar' || difference.typed.every((s) => s.differs)
-              ? 'danger-ink'
-              : 'ink-soft'
-          }
-          writing={writing}
+          kind={kind === 'title' ? 'heading' : 'strong'}
+          color={isMarked ? 'ink-soft' : 'danger-ink'}
+          writing={WRITINGS[word.lang]}
           numberOfLines={2}
           testID="attempt"
           className="text-center"
         >
-          {marked(difference.typed, word, 'bg-danger-tint text-danger-ink line-through')}
+          {isMarked ? marked(difference.typed, TYPED_MARK) : typed}
         </Label>
       )}
-      {!isTerm && (
-        <Label
-          kind="strong"
-          color="primary-ink"
-          writing={writing}
-          testID="right-form"
-          className="text-center"
-        >
-          {rightForm}
-        </Label>
-      )}
-      {answer}
+      <WordAnswer
+        word={word}
+        kind={kind}
+        color="primary-ink"
+        marked={isMarked ? markedParts(difference.expected, expected, word) : undefined}
+      />
     </>
   )
 }

@@ -9,9 +9,9 @@ import { PracticeHeader } from './PracticeHeader'
 import { PracticeMenu } from './PracticeMenu'
 import { QuizTurn } from './QuizTurn'
 import type { Turn } from './turn'
+import { useRoom } from './useRoom'
 import { WritingTurn } from './WritingTurn'
 
-const COMPACT_BELOW = 460
 const GLANCE_MS = 1500
 /** There is a marked spelling to read as well. */
 const READ_MS = 2800
@@ -33,8 +33,8 @@ function useAutomaticNextWord({ finished, remark }: Turn): void {
 
 export function PracticeLayout({ turn }: { turn: Turn }): ReactElement {
   const { pool, session, word } = turn
-  const [compact, setCompact] = useState(false)
   const [menuOpen, setMenuOpen] = useState(false)
+  const [room, onLayout] = useRoom(menuOpen)
   useAutomaticNextWord(turn)
 
   const mode = session.wordModes[word.id]
@@ -43,13 +43,13 @@ export function PracticeLayout({ turn }: { turn: Turn }): ReactElement {
     [mode, word, pool, session.id],
   )
   const toggleMenu = useCallback(() => setMenuOpen((open) => !open), [])
-  const props = { turn, compact }
+  const props = { turn, ...room }
 
   return (
     <Page fixed testID="practice">
       <View
-        className={`flex-1 ${compact ? 'gap-1 px-2 py-1' : 'gap-3 px-4 py-3'}`}
-        onLayout={({ nativeEvent }) => setCompact(nativeEvent.layout.height < COMPACT_BELOW)}
+        className={`flex-1 ${room.cramped ? 'gap-1 px-2 py-1' : room.snug ? 'gap-2 px-4 py-2' : 'gap-3 px-4 py-3'}`}
+        onLayout={onLayout}
         onMouseDown={keepFocus}
       >
         <PracticeHeader turn={turn} menuOpen={menuOpen} onToggleMenu={toggleMenu} />

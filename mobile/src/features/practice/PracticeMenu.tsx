@@ -18,7 +18,7 @@ export function PracticeMenu(props: TurnProps & { onClose: () => void }): ReactE
   const stepper = (
     <Stepper
       testID="reps"
-      shownValue={number(reps)}
+      shownValue={`${number(reps)}×`}
       less={{ label: t('reps.fewer'), disabled: isOver || reps <= MIN_REPS }}
       more={{ label: t('reps.more'), disabled: isOver || reps >= MAX_REPS }}
       onStep={changeReps}

@@ -1,6 +1,6 @@
 import type { Mode } from '@vocab/core'
 import { givesAnswerAway } from '@vocab/core/grading'
-import type { ReactElement, ReactNode } from 'react'
+import { useRef, type ReactElement, type ReactNode } from 'react'
 import { ScrollView, View } from 'react-native'
 import { Card } from '@/components/Card'
 import { Label } from '@/components/Label'
@@ -21,14 +21,19 @@ interface PromptCardProps extends TurnProps {
 
 /** The card scrolls when room is short, so that the controls below it never leave the screen. */
 export function PromptCard(props: PromptCardProps): ReactElement {
-  const { turn, compact, mode, counter, crowded, children } = props
+  const { turn, snug, compact, mode, counter, crowded, children } = props
   const { t } = useTranslator()
   const { word } = turn
-  const showsExample = !(compact && crowded) && !givesAnswerAway(word)
+  const scroller = useRef<ScrollView>(null)
+  const showsExample = !(snug && crowded) && !givesAnswerAway(word)
   const modeTag = (
     <Tag tone="select" icon={MODE_ICONS[mode]} label={t(`mode.${mode}`)} testID="current-mode" />
   )
-  const kind = compact ? 'heading' : word.prompt.length > LONG_PROMPT ? 'title' : 'display'
+  const kind = props.cramped
+    ? 'heading'
+    : compact || word.prompt.length > LONG_PROMPT
+      ? 'title'
+      : 'display'
 
   const prompt = (
     <View
@@ -53,6 +58,10 @@ export function PromptCard(props: PromptCardProps): ReactElement {
         {counter ?? (compact && modeTag)}
       </View>
       <ScrollView
+        ref={scroller}
+        onContentSizeChange={() =>
+          crowded && !compact && scroller.current?.scrollToEnd({ animated: false })
+        }
         keyboardShouldPersistTaps="always"
         contentContainerClassName={compact ? 'grow' : 'grow gap-1 pb-2'}
       >

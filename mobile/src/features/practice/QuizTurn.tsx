@@ -5,7 +5,7 @@ import { Button } from '@/components/Button'
 import { Spoken } from '@/components/Spoken'
 import { useTranslator, WRITINGS } from '@/i18n'
 import { chooseOption, showNextWord } from '@/stores/practiceActions'
-import { WordAnswer } from '@/widgets/WordAnswer'
+import { WordAnswer, WordExample } from '@/widgets/WordAnswer'
 import { PromptCard } from './PromptCard'
 import type { TurnProps } from './turn'
 import { useKeyboardStart } from './useKeyboardStart'
@@ -20,7 +20,7 @@ export function QuizTurn({ options, ...props }: TurnProps & { options: Word[] })
   const message = t(isRight ? 'practice.correct' : 'practice.notQuite')
   const firstControl = useKeyboardStart(finished)
 
-  function optionButton(option: Word, index: number): ReactElement {
+  function optionButton(option: Word): ReactElement {
     const look =
       showsAnswer && option === word
         ? ({ tone: 'good', icon: 'check' } as const)
@@ -30,7 +30,6 @@ export function QuizTurn({ options, ...props }: TurnProps & { options: Word[] })
     return (
       <Button
         key={option.id}
-        ref={index === 0 && !finished ? firstControl : undefined}
         {...look}
         label={option.term}
         writing={WRITINGS[word.lang]}
@@ -45,12 +44,21 @@ export function QuizTurn({ options, ...props }: TurnProps & { options: Word[] })
     <>
       <PromptCard {...props} mode="quiz" crowded={showsAnswer}>
         <Spoken says={finished ? `${message} ${word.term}` : ''} className="items-center gap-1">
-          {showsAnswer && <WordAnswer word={word} withExample={finished !== null} />}
+          {showsAnswer && <WordAnswer word={word} />}
           {finished && <Verdict kind={isRight ? 'exact' : 'wrong'} message={message} />}
+          {finished && <WordExample word={word} />}
           {remark?.kind === 'lastWord' && <LastWordNote />}
         </Spoken>
       </PromptCard>
-      <View className="flex-row flex-wrap gap-2">{options.map(optionButton)}</View>
+      {/* The focus starts on the group, so that an Enter left over from typing picks nothing. */}
+      <View
+        ref={finished ? undefined : firstControl}
+        tabIndex={-1}
+        testID="quiz-options"
+        className="flex-row flex-wrap gap-2 web:outline-none"
+      >
+        {options.map(optionButton)}
+      </View>
       {finished ? (
         <Button
           ref={firstControl}
@@ -60,7 +68,7 @@ export function QuizTurn({ options, ...props }: TurnProps & { options: Word[] })
           onPress={showNextWord}
         />
       ) : (
-        <WordActions compact={props.compact} />
+        <WordActions cramped={props.cramped} />
       )}
     </>
   )

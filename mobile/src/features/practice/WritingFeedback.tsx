@@ -1,17 +1,18 @@
 import { useMemo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Button } from '@/components/Button'
+import { Label } from '@/components/Label'
 import { Spoken } from '@/components/Spoken'
 import { useTranslator } from '@/i18n'
 import { takeBackMiss } from '@/stores/practiceActions'
 import { gradeInPool } from '@/stores/writingActions'
-import { WordAnswer } from '@/widgets/WordAnswer'
-import { explain } from './explain'
+import { WordAnswer, WordExample } from '@/widgets/WordAnswer'
+import { explain, nameLetters } from './explain'
 import { MarkedSpelling } from './MarkedSpelling'
 import type { TurnProps } from './turn'
 import { Verdict, type VerdictProps } from './Verdict'
 
-export function WritingFeedback({ turn, compact }: TurnProps): ReactElement {
+export function WritingFeedback({ turn, compact, cramped }: TurnProps): ReactElement {
   const { pool, session, word, finished, remark } = turn
   const translator = useTranslator()
   const { t } = translator
@@ -34,7 +35,7 @@ export function WritingFeedback({ turn, compact }: TurnProps): ReactElement {
     if (graded)
       return {
         kind: graded.grade.verdict,
-        message: explain(translator, graded.grade, graded.typed, word),
+        message: explain(translator, graded.grade, word),
       }
     if (finished) return { kind: 'exact', message: t('practice.done') }
     return help && { kind: 'info', message: t('practice.copyIt') }
@@ -42,10 +43,15 @@ export function WritingFeedback({ turn, compact }: TurnProps): ReactElement {
 
   const shown = verdict()
   const { grade, typed = '' } = correction ?? latest ?? {}
-  const look = { kind: compact ? 'heading' : 'title', withExample: finished !== null } as const
+  const kind = cramped ? 'heading' : 'title'
   const hasSpelling = grade?.verdict === 'wrong' || grade?.verdict === 'lenient'
   const showsAnswer = hasSpelling || finished !== null || help !== null
-  const says = [shown?.message, showsAnswer && t('practice.rightAnswer', { answer: word.term })]
+  const letters = grade ? nameLetters(translator, grade, typed, word) : ''
+  const says = [
+    shown?.message,
+    letters,
+    showsAnswer && t('practice.rightAnswer', { answer: word.term }),
+  ]
 
   return (
     <View className={compact ? 'flex-row items-center gap-2' : 'items-center gap-1'}>
@@ -59,14 +65,20 @@ export function WritingFeedback({ turn, compact }: TurnProps): ReactElement {
             typed={typed}
             expected={grade.expected}
             isMiss={grade.verdict === 'wrong'}
-            {...look}
+            kind={kind}
           />
         ) : (
           showsAnswer && (
-            <WordAnswer word={word} color={finished ? 'primary-ink' : 'select-ink'} {...look} />
+            <WordAnswer word={word} color={finished ? 'primary-ink' : 'select-ink'} kind={kind} />
           )
         )}
         {shown && <Verdict {...shown} />}
+        {letters !== '' && (
+          <Label kind="heading" testID="named-letters" className="text-center">
+            {letters}
+          </Label>
+        )}
+        {finished && <WordExample word={word} />}
       </Spoken>
       {help?.kind === 'correction' && help.couldBeTypo && (
         <Button
@@ -74,7 +86,7 @@ export function WritingFeedback({ turn, compact }: TurnProps): ReactElement {
           tone="plain"
           label={t('practice.typo')}
           testID="typo"
-          className={compact ? 'w-24' : ''}
+          className={compact ? 'max-w-[40%]' : ''}
           onPress={takeBackMiss}
         />
       )}

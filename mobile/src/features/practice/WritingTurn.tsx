@@ -21,7 +21,7 @@ interface WritingTurnProps extends TurnProps {
 
 /** Stays mounted from one written word to the next, and so do the focus and the keyboard. */
 export function WritingTurn({ menuOpen, onToggleMenu, ...props }: WritingTurnProps): ReactElement {
-  const { turn, compact } = props
+  const { turn, compact, cramped } = props
   const { pool, session, word, finished, remark } = turn
   const { t } = useTranslator()
   const { ref, write, caret, props: fieldProps } = useAnswerField()
@@ -55,7 +55,7 @@ export function WritingTurn({ menuOpen, onToggleMenu, ...props }: WritingTurnPro
   )
   const check = useCallback(() => submitAnswer(readFieldText(), pool), [pool])
 
-  const actions = <WordActions compact={compact} disabled={finished !== null} />
+  const actions = <WordActions cramped={cramped} disabled={finished !== null} />
   const label = t('practice.answer', { language: t(`language.${word.lang}`) })
   return (
     <>
@@ -82,18 +82,18 @@ export function WritingTurn({ menuOpen, onToggleMenu, ...props }: WritingTurnPro
           onSubmitEditing={submit}
         />
         <Button
-          square={compact}
-          icon={compact ? (finished ? 'arrow-right' : 'check') : undefined}
+          square={cramped}
+          icon={cramped ? (finished ? 'arrow-right' : 'check') : undefined}
           label={t(finished ? 'practice.next' : 'practice.check')}
           testID="check"
           className="max-w-[45%]"
           onPress={check}
         />
       </View>
-      <View className={compact ? 'flex-row gap-2' : 'gap-3'}>
-        {compact && actions}
-        <LetterKeys lang={word.lang} onInsert={insert} />
-        {!compact && actions}
+      <View className={cramped ? 'flex-row gap-2' : 'gap-2'}>
+        {cramped && actions}
+        <LetterKeys lang={word.lang} inOneRow={compact} onInsert={insert} />
+        {!cramped && actions}
       </View>
     </>
   )

@@ -1,6 +1,7 @@
 import type { Session, Word } from '@vocab/core'
 import type { Pool } from '@vocab/words'
 import type { FinishedWord, Remark } from '@/stores/sessionStore'
+import type { Room } from './useRoom'
 
 /** The word on screen and all that is known of it. */
 export interface Turn {
@@ -13,8 +14,6 @@ export interface Turn {
   premium: boolean
 }
 
-export interface TurnProps {
+export interface TurnProps extends Room {
   turn: Turn
-  /** Little height is left, as on a small phone with its keyboard up. */
-  compact: boolean
 }

@@ -16,7 +16,7 @@ import { DeadEnd } from '@/widgets/DeadEnd'
 import { openPaywall } from '@/widgets/leave'
 import { PremiumTag } from '@/widgets/PremiumTag'
 import { withPool } from '@/widgets/withPool'
-import { WordAnswer } from '@/widgets/WordAnswer'
+import { WordAnswer, WordExample } from '@/widgets/WordAnswer'
 import { WordTags } from '@/widgets/WordRow'
 
 function WordDetail({ word, pool }: { word: Word; pool: Pool }): ReactElement {
@@ -40,7 +40,10 @@ function WordDetail({ word, pool }: { word: Word; pool: Pool }): ReactElement {
           <WordTags level={word.level} examName={pool.examNames[word.source]} />
           <Tag label={t(`pos.${word.pos}`)} />
         </Wrap>
-        <WordAnswer word={word} color="ink" withExample />
+        <View className="max-w-full items-center">
+          <WordAnswer word={word} color="ink" />
+          <WordExample word={word} />
+        </View>
         <View className="items-center self-stretch border-t-2 border-line pt-3">
           <Label kind="heading" testID="translation" className="text-center">
             {word.prompt}
