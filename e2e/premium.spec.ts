@@ -105,6 +105,20 @@ test('a locked pool entry shows its term and a lock, but not its meaning', async
   await expect(app.id('paywall')).toBeVisible()
 })
 
+test('the pool scrolls to its last word, and a new search starts from the top', async ({ app }) => {
+  await app.open(FREE, '/words')
+  await app.id('word-row').first().hover()
+  await expect(async () => {
+    await app.page.mouse.wheel(0, 1e6)
+    await expect(app.id('word-term').getByText(words.at(-1)!.term, { exact: true })).toBeInViewport(
+      { timeout: 500 },
+    )
+  }).toPass()
+  expect(await app.id('word-row').count()).toBeLessThan(60)
+  await app.id('search').fill('ja')
+  await expect(app.id('word-term').getByText('ja', { exact: true })).toBeInViewport()
+})
+
 test('a word found in the pool becomes a favorite, and is practised', async ({ app }) => {
   await app.open({ ...profile('en', 'zh'), ...premium() }, '/words')
   await app.id('search').fill('xue2 xiao')

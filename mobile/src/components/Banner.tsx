@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
-import { View } from 'react-native'
 import { Icon, type IconName } from './Icon'
 import { Label } from './Label'
+import { Box } from './primitives'
 import type { Writing } from './writing'
 
 interface BannerProps {
@@ -20,14 +20,14 @@ export function Banner({
   children,
 }: BannerProps): ReactElement {
   return (
-    <View className="gap-4 overflow-hidden rounded-lg border-b-[5px] border-primary-edge bg-primary p-4">
-      <View className="absolute -top-12 end-0 h-32 w-32 rounded-pill bg-surface opacity-20" />
-      <View className="absolute -bottom-16 start-0 h-24 w-24 rounded-pill bg-surface opacity-20" />
-      <View className="flex-row items-center gap-3">
-        <View className="h-14 w-14 items-center justify-center rounded-md bg-surface">
+    <Box className="gap-4 overflow-hidden rounded-lg border-b-[5px] border-primary-edge bg-primary p-4">
+      <Box className="absolute -top-12 end-0 h-32 w-32 rounded-pill bg-surface opacity-20" />
+      <Box className="absolute -bottom-16 start-0 h-24 w-24 rounded-pill bg-surface opacity-20" />
+      <Box className="flex-row items-center gap-3">
+        <Box className="h-14 w-14 items-center justify-center rounded-md bg-surface">
           <Icon name={icon} color="primary-ink" size={24} />
-        </View>
-        <View className="flex-1 items-start">
+        </Box>
+        <Box className="flex-1 items-start">
           <Label
             kind="title"
             color="on-primary"
@@ -42,9 +42,9 @@ export function Banner({
               {subtitle}
             </Label>
           )}
-        </View>
-      </View>
+        </Box>
+      </Box>
       {children}
-    </View>
+    </Box>
   )
 }

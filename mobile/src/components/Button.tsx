@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react'
-import { View } from 'react-native'
 import { Icon, type IconName } from './Icon'
 import { Label } from './Label'
+import { Box } from './primitives'
 import { RAISED, TONES, type ToneName } from './tones'
 import { Touch, type TouchProps } from './Touch'
 import type { Writing } from './writing'
@@ -26,7 +26,7 @@ export const Button = memo(function Button(props: ButtonProps): ReactElement {
       className={`max-w-full justify-center ${RAISED} ${square ? 'rounded-md' : 'rounded-lg'} ${box} ${className}`}
       {...touch}
     >
-      <View className={`flex-row items-center justify-center gap-2 py-1 ${size}`}>
+      <Box className={`flex-row items-center justify-center gap-2 py-1 ${size}`}>
         {icon && <Icon name={icon} color={ink} size={small ? 14 : 16} />}
         {!square && (
           <Label
@@ -38,7 +38,7 @@ export const Button = memo(function Button(props: ButtonProps): ReactElement {
             {label}
           </Label>
         )}
-      </View>
+      </Box>
     </Touch>
   )
 })

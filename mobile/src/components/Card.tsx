@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
-import { View, type ViewProps } from 'react-native'
+import type { ViewProps } from 'react-native'
 import { Label } from './Label'
+import { Box } from './primitives'
 
 interface CardProps extends ViewProps {
   selected?: boolean
@@ -11,7 +12,7 @@ export function Card({ selected, tight, className = '', ...props }: CardProps): 
   const edge = selected ? 'border-select-edge' : 'border-line'
   const space = tight ? 'gap-0.5 px-3 py-1' : 'gap-3 p-4'
   return (
-    <View
+    <Box
       className={`rounded-lg border-2 border-b-[5px] bg-surface ${edge} ${space} ${className}`}
       {...props}
     />
@@ -25,8 +26,8 @@ interface SectionProps extends ViewProps {
 
 export function Section({ title, hint, children, ...props }: SectionProps): ReactElement {
   return (
-    <View className="max-w-full gap-2" {...props}>
-      <View>
+    <Box className="max-w-full gap-2" {...props}>
+      <Box>
         <Label kind="strong" role="heading" aria-level={2}>
           {title}
         </Label>
@@ -35,12 +36,12 @@ export function Section({ title, hint, children, ...props }: SectionProps): Reac
             {hint}
           </Label>
         )}
-      </View>
+      </Box>
       {children}
-    </View>
+    </Box>
   )
 }
 
 export function Wrap({ className = '', ...props }: ViewProps): ReactElement {
-  return <View className={`flex-row flex-wrap gap-2 ${className}`} {...props} />
+  return <Box className={`flex-row flex-wrap gap-2 ${className}`} {...props} />
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { Icon, type IconName } from './Icon'
 import { Label } from './Label'
+import { Box } from './primitives'
 import { RAISED, TONES } from './tones'
 import { Touch, type TouchProps } from './Touch'
 import type { Writing } from './writing'
@@ -24,14 +24,14 @@ export function Chip(props: ChipProps): ReactElement {
       className={`max-w-full rounded-lg ${RAISED} ${box} ${className}`}
       {...touch}
     >
-      <View className="min-h-[37px] min-w-10 flex-row items-center justify-center gap-1.5 px-3">
+      <Box className="min-h-[37px] min-w-10 flex-row items-center justify-center gap-1.5 px-3">
         {shownIcon && (
           <Icon name={shownIcon} color={icon === 'lock' ? 'amber-ink' : ink} size={12} />
         )}
         <Label kind="note" color={ink} writing={writing}>
           {label}
         </Label>
-      </View>
+      </Box>
     </Touch>
   )
 }

@@ -2,7 +2,7 @@ import createIconSet from '@expo/vector-icons/createIconSet'
 import solidFont from '@expo/vector-icons/build/vendor/react-native-vector-icons/Fonts/FontAwesome6_Solid.ttf'
 import { colors, type ColorRole } from '@vocab/theme'
 import { memo, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { Box } from './primitives'
 import { useWriting } from './writing'
 
 // The ready-made FontAwesome 6 set brings three fonts and two thousand names into start-up.
@@ -75,16 +75,16 @@ export const Icon = memo(function Icon({
 }: IconProps): ReactElement {
   const mirrored = useWriting().dir === 'rtl' && POINTS_FORWARD_OR_BACK.includes(name)
   return (
-    <View
+    <Box
       aria-hidden
       className="items-center justify-center"
       style={{
         width: size * 1.25,
         height: size * 1.25,
-        transform: [{ scaleX: mirrored ? -1 : 1 }],
+        transform: mirrored ? 'scaleX(-1)' : undefined,
       }}
     >
       <Glyph name={name} color={colors[color]} size={size} />
-    </View>
+    </Box>
   )
 })

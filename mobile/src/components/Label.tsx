@@ -1,5 +1,6 @@
 import { memo, type ReactElement } from 'react'
-import { Text, type TextProps } from 'react-native'
+import type { TextProps } from 'react-native'
+import { Span } from './primitives'
 import { useWriting, writingStyle, type Writing } from './writing'
 
 const KINDS = {
@@ -36,10 +37,8 @@ export const Label = memo(function Label(props: LabelProps): ReactElement {
   const ownWriting = useWriting()
   const { kind = 'body', color = 'ink', writing = ownWriting, className = '', ...text } = props
   return (
-    <Text
-      // The page has the interface's tag already, and react-native-web parses each tag it is given.
-      lang={writing === ownWriting ? undefined : writing.lang}
-      dir={writing.dir}
+    <Span
+      {...writing}
       accessibilityLanguage={writing.lang}
       style={writingStyle(writing)}
       className={`max-w-full shrink ${KINDS[kind]} ${COLORS[color]} ${className}`}

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
-import { View } from 'react-native'
 import { Icon, type IconName } from './Icon'
 import { Label } from './Label'
+import { Box } from './primitives'
 import { Spoken } from './Spoken'
 import { TONES } from './tones'
 
@@ -22,7 +22,7 @@ interface NoticeProps {
 export function Notice({ message, tone = 'danger', testID, children }: NoticeProps): ReactElement {
   const { box, ink } = TONES[tone]
   return (
-    <View
+    <Box
       testID={testID}
       className={`flex-row flex-wrap items-center justify-end gap-2 rounded-md border-2 px-3 py-2 ${box}`}
     >
@@ -37,6 +37,6 @@ export function Notice({ message, tone = 'danger', testID, children }: NoticePro
         </Label>
       </Spoken>
       {children}
-    </View>
+    </Box>
   )
 }

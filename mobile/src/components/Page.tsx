@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AboveKeyboard } from './AboveKeyboard'
+import { Box } from './primitives'
 
 interface PageProps {
   header?: ReactNode
@@ -17,7 +18,7 @@ interface PageProps {
 export function Page({ header, footer, fixed, inTabs, testID, children }: PageProps): ReactElement {
   const { bottom } = useSafeAreaInsets()
   return (
-    <View testID={testID} className="flex-1 bg-page" style={{ paddingBottom: inTabs ? 0 : bottom }}>
+    <Box testID={testID} className="flex-1 bg-page" style={{ paddingBottom: inTabs ? 0 : bottom }}>
       <AboveKeyboard>
         {header}
         {fixed ? (
@@ -31,9 +32,9 @@ export function Page({ header, footer, fixed, inTabs, testID, children }: PagePr
           </ScrollView>
         )}
         {footer && (
-          <View className="gap-2 border-t-2 border-line bg-surface px-4 py-3">{footer}</View>
+          <Box className="gap-2 border-t-2 border-line bg-surface px-4 py-3">{footer}</Box>
         )}
       </AboveKeyboard>
-    </View>
+    </Box>
   )
 }

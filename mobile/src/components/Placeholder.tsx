@@ -1,8 +1,9 @@
 import { colors } from '@vocab/theme'
 import type { ReactElement, ReactNode } from 'react'
-import { ActivityIndicator, View } from 'react-native'
+import { ActivityIndicator } from 'react-native'
 import { Icon, type IconName } from './Icon'
 import { Label } from './Label'
+import { Box } from './primitives'
 
 interface PlaceholderProps {
   icon: IconName
@@ -22,10 +23,10 @@ export function Placeholder({
   children,
 }: PlaceholderProps): ReactElement {
   return (
-    <View testID={testID} className="grow justify-center gap-3 p-4">
-      <View className="h-16 w-16 items-center justify-center self-center rounded-lg bg-select-tint">
+    <Box testID={testID} className="grow justify-center gap-3 p-4">
+      <Box className="h-16 w-16 items-center justify-center self-center rounded-lg bg-select-tint">
         <Icon name={icon} color="select-ink" size={24} />
-      </View>
+      </Box>
       <Label kind="heading" role="heading" aria-level={2} className="text-center">
         {title}
       </Label>
@@ -35,14 +36,14 @@ export function Placeholder({
         </Label>
       )}
       {children}
-    </View>
+    </Box>
   )
 }
 
 export function Waiting({ label }: { label: string }): ReactElement {
   return (
-    <View className="flex-1 justify-center bg-page">
+    <Box className="flex-1 justify-center bg-page">
       <ActivityIndicator aria-label={label} size="large" color={colors['primary-edge']} />
-    </View>
+    </Box>
   )
 }

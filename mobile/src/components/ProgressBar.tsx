@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react'
-import { View } from 'react-native'
+import { Box } from './primitives'
 
 interface ProgressBarProps {
   label: string
@@ -13,7 +13,7 @@ export const ProgressBar = memo(function ProgressBar({
   max,
 }: ProgressBarProps): ReactElement {
   return (
-    <View
+    <Box
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}
@@ -21,10 +21,10 @@ export const ProgressBar = memo(function ProgressBar({
       aria-valuenow={value}
       className="h-3 flex-row overflow-hidden rounded-pill bg-line"
     >
-      <View
+      <Box
         className="rounded-pill bg-primary-edge"
         style={{ width: `${(100 * value) / (max || 1)}%` }}
       />
-    </View>
+    </Box>
   )
 })

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
-import { View } from 'react-native'
 import { Icon, type IconName } from './Icon'
 import { Label } from './Label'
+import { Box } from './primitives'
 import { TONES, type ToneName } from './tones'
 import { Touch, type TouchProps } from './Touch'
 
@@ -19,20 +19,20 @@ export function Row(props: RowProps): ReactElement {
   const { icon, tone = 'select', title, detail, badge, trailing, ...touch } = props
   return (
     <Touch className="min-h-12 flex-row items-center gap-3 active:opacity-60" {...touch}>
-      <View className={`h-10 w-10 items-center justify-center rounded-sm ${TONES[tone].box}`}>
+      <Box className={`h-10 w-10 items-center justify-center rounded-sm ${TONES[tone].box}`}>
         <Icon name={icon} color={TONES[tone].ink} />
-      </View>
-      <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-2">
+      </Box>
+      <Box className="flex-1">
+        <Box className="flex-row flex-wrap items-center gap-x-2">
           <Label kind="strong">{title}</Label>
           {badge}
-        </View>
+        </Box>
         {detail !== undefined && (
           <Label kind="note" color="ink-soft">
             {detail}
           </Label>
         )}
-      </View>
+      </Box>
       {trailing ?? <Icon name="chevron-right" color="ink-soft" size={14} />}
     </Touch>
   )
@@ -52,9 +52,9 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactEle
       aria-checked={value}
       onPress={() => onChange(!value)}
       trailing={
-        <View className={`w-12 rounded-pill p-1 ${track}`}>
-          <View className="h-5 w-5 rounded-pill bg-surface" />
-        </View>
+        <Box className={`w-12 rounded-pill p-1 ${track}`}>
+          <Box className="h-5 w-5 rounded-pill bg-surface" />
+        </Box>
       }
       {...row}
     />

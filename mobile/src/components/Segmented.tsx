@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { Label } from './Label'
+import { Box } from './primitives'
 import { Touch } from './Touch'
 
 interface SegmentedProps<T> {
@@ -12,7 +12,7 @@ interface SegmentedProps<T> {
 
 export function Segmented<T>({ label, options, value, onChange }: SegmentedProps<T>): ReactElement {
   return (
-    <View
+    <Box
       role="radiogroup"
       aria-label={label}
       className="flex-row rounded-pill border-2 border-line bg-surface p-0.5"
@@ -34,6 +34,6 @@ export function Segmented<T>({ label, options, value, onChange }: SegmentedProps
           </Touch>
         )
       })}
-    </View>
+    </Box>
   )
 }

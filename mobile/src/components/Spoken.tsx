@@ -1,5 +1,6 @@
 import { useEffect, type ReactElement } from 'react'
-import { AccessibilityInfo, Platform, View, type ViewProps } from 'react-native'
+import { AccessibilityInfo, Platform, type ViewProps } from 'react-native'
+import { Box } from './primitives'
 
 /** A part that screen readers read out when it changes. iOS has no live regions and is told `says`. */
 export function Spoken({ says, ...props }: ViewProps & { says: string }): ReactElement {
@@ -7,5 +8,5 @@ export function Spoken({ says, ...props }: ViewProps & { says: string }): ReactE
     if (Platform.OS !== 'ios' || says === '') return
     AccessibilityInfo.announceForAccessibilityWithOptions(says, { queue: true })
   }, [says])
-  return <View aria-live="polite" {...props} />
+  return <Box aria-live="polite" {...props} />
 }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { Label, type InkColor } from './Label'
+import { Box } from './primitives'
 
 interface StatProps {
   value: string
@@ -11,7 +11,7 @@ interface StatProps {
 
 export function Stat({ value, label, color, testID }: StatProps): ReactElement {
   return (
-    <View
+    <Box
       accessible
       className="max-w-full grow min-w-[30%] items-center rounded-md bg-page px-1 py-3"
     >
@@ -21,6 +21,6 @@ export function Stat({ value, label, color, testID }: StatProps): ReactElement {
       <Label kind="caption" color="ink-soft" className="text-center">
         {label}
       </Label>
-    </View>
+    </Box>
   )
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { Button } from './Button'
 import { Label } from './Label'
+import { Box } from './primitives'
 
 interface StepperProps {
   /** The buttons' test ids are this with `-less` and `-more`. */
@@ -14,7 +14,7 @@ interface StepperProps {
 
 export function Stepper({ testID, shownValue, less, more, onStep }: StepperProps): ReactElement {
   return (
-    <View className="flex-row items-center">
+    <Box className="flex-row items-center">
       <Button
         square
         tone="plain"
@@ -39,6 +39,6 @@ export function Stepper({ testID, shownValue, less, more, onStep }: StepperProps
         onPress={() => onStep(1)}
         {...more}
       />
-    </View>
+    </Box>
   )
 }

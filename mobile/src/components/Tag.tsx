@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react'
-import { View } from 'react-native'
 import { Icon, type IconName } from './Icon'
 import { Label } from './Label'
+import { Box } from './primitives'
 import { TONES, type ToneName } from './tones'
 
 interface TagProps {
@@ -19,7 +19,7 @@ export const Tag = memo(function Tag({
 }: TagProps): ReactElement {
   const { box, ink } = TONES[tone]
   return (
-    <View
+    <Box
       testID={testID}
       className={`max-w-full flex-row items-center gap-1 rounded-pill px-2 py-0.5 ${box}`}
     >
@@ -27,6 +27,6 @@ export const Tag = memo(function Tag({
       <Label kind="caption" color={ink}>
         {label}
       </Label>
-    </View>
+    </Box>
   )
 })

@@ -1,20 +1,18 @@
-import type { ReactElement, Ref } from 'react'
-import { Pressable, type PressableProps, type View } from 'react-native'
+import type { ReactElement, ReactNode, Ref } from 'react'
+import { Pressable, type View, type ViewProps } from 'react-native'
 
-export interface TouchProps extends Omit<PressableProps, 'onPress'> {
+export interface TouchProps extends Pick<
+  ViewProps,
+  'role' | 'testID' | 'aria-label' | 'aria-checked' | 'aria-selected' | 'aria-expanded'
+> {
   onPress: () => unknown
+  disabled?: boolean
+  className?: string
   ref?: Ref<View>
+  children?: ReactNode
 }
 
 /** Anything that can be tapped. */
 export function Touch({ onPress, role = 'button', ...props }: TouchProps): ReactElement {
-  // react-native-web presses only buttons on Space, but checkboxes and the like need it too.
-  function pressOnSpace(event: KeyboardEvent): void {
-    if (event.key !== ' ' || role === 'button' || props.disabled) return
-    event.preventDefault()
-    onPress()
-  }
-  return (
-    <Pressable role={role} onPress={() => void onPress()} onKeyDown={pressOnSpace} {...props} />
-  )
+  return <Pressable role={role} onPress={() => void onPress()} {...props} />
 }

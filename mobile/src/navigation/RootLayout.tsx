@@ -2,10 +2,10 @@ import { colors } from '@vocab/theme'
 import { LocaleProvider, Stack } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Directed } from '@/components/Directed'
 import { NativeRoot } from '@/components/NativeRoot'
+import { Box } from '@/components/primitives'
 import { useReducedMotion } from '@/components/useReducedMotion'
 import { WritingContext } from '@/components/writing'
 import { useTranslator, WRITINGS } from '@/i18n'
@@ -53,10 +53,10 @@ export function RootLayout(): ReactElement | null {
         <NativeRoot>
           <StatusBar style="dark" />
           <Directed dir={writing.dir} className="flex-1 items-center bg-page">
-            <View role="main" className="w-full max-w-column flex-1" style={{ paddingTop: top }}>
+            <Box role="main" className="w-full max-w-column flex-1" style={{ paddingTop: top }}>
               <StorageNotice />
               <Screens />
-            </View>
+            </Box>
           </Directed>
         </NativeRoot>
       </LocaleProvider>

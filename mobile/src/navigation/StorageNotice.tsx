@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Notice } from '@/components/Notice'
+import { Box } from '@/components/primitives'
 import { useTranslator } from '@/i18n'
 import { dismissProblem, retrySaving, useSaved } from '@/stores/savedStore'
 
@@ -14,10 +14,10 @@ export function StorageNotice(): ReactElement | null {
       ? ({ icon: 'rotate-left', label: t('common.retry'), onPress: retrySaving } as const)
       : ({ icon: 'xmark', label: t('common.close'), onPress: dismissProblem } as const)
   return (
-    <View className="p-2">
+    <Box className="p-2">
       <Notice tone="amber" message={t(`storage.${problem}`)} testID={`storage-${problem}`}>
         <Button square tone="plain" {...action} />
       </Notice>
-    </View>
+    </Box>
   )
 }

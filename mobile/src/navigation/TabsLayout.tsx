@@ -1,8 +1,8 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { Icon } from '@/components/Icon'
 import { Label } from '@/components/Label'
+import { Box } from '@/components/primitives'
 import { Touch } from '@/components/Touch'
 import { useTranslator } from '@/i18n'
 
@@ -16,7 +16,7 @@ const TABS = [
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslator()
   return (
-    <View
+    <Box
       role="tablist"
       className="flex-row border-t-2 border-line bg-surface"
       style={{ paddingBottom: insets.bottom }}
@@ -33,18 +33,18 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
             onPress={() => navigation.navigate(route)}
             className="shrink grow items-center gap-0.5 px-0.5 py-2 active:opacity-60"
           >
-            <View
+            <Box
               className={`h-8 w-14 items-center justify-center rounded-md ${selected ? 'bg-primary-tint' : 'bg-surface'}`}
             >
               <Icon name={icon} color={color} size={18} />
-            </View>
+            </Box>
             <Label kind="caption" color={color} maxFontSizeMultiplier={1.3} className="text-center">
               {t(`tab.${name}`)}
             </Label>
           </Touch>
         )
       })}
-    </View>
+    </Box>
   )
 }
 

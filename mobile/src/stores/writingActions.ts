@@ -1,5 +1,11 @@
 import { currentWordId, type Word } from '@vocab/core'
-import { createLexicon, gradeAnswer, type Grade, type Lexicon } from '@vocab/core/grading'
+import {
+  createLexicon,
+  gradeAnswer,
+  markDifference,
+  type Grade,
+  type Lexicon,
+} from '@vocab/core/grading'
 import type { Pool } from '@vocab/words'
 import { tapForVerdict } from '@/services/haptics'
 import { finishedIn, showNextWord } from './practiceActions'
@@ -11,7 +17,7 @@ export const MAX_FIELD_LENGTH = 2000
 
 const lexicons = new WeakMap<Pool, Lexicon>()
 
-export function lexiconOf(pool: Pool): Lexicon {
+function lexiconOf(pool: Pool): Lexicon {
   const lexicon = lexicons.get(pool) ?? createLexicon(pool.lang, pool.words, pool.rivals)
   lexicons.set(pool, lexicon)
   return lexicon
@@ -19,6 +25,14 @@ export function lexiconOf(pool: Pool): Lexicon {
 
 export const gradeInPool = (typed: string, word: Word, pool: Pool): Grade =>
   gradeAnswer(typed, word, { lexicon: lexiconOf(pool), strict: isStrict(word.lang) })
+
+/** Indexes the pool and compiles the grader's patterns while the learner reads the first prompt. */
+export function warmUpGrader(pool: Pool): void {
+  for (const word of pool.words.slice(0, 3)) {
+    gradeInPool(word.term + word.term.slice(-1), word, pool)
+    markDifference(word.prompt, word.term, word.lang)
+  }
+}
 
 const isAccepted = ({ verdict }: Grade): boolean => verdict === 'exact' || verdict === 'lenient'
 

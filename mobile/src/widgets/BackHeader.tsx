@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Label } from '@/components/Label'
+import { Box } from '@/components/primitives'
 import { useTranslator } from '@/i18n'
 import { goBack } from './leave'
 
 export function BackHeader({ title }: { title?: string }): ReactElement {
   const { t } = useTranslator()
   return (
-    <View className="flex-row items-center gap-3 border-b-2 border-line bg-surface px-4 py-2">
+    <Box className="flex-row items-center gap-3 border-b-2 border-line bg-surface px-4 py-2">
       <Button
         square
         tone="plain"
@@ -22,6 +22,6 @@ export function BackHeader({ title }: { title?: string }): ReactElement {
           {title}
         </Label>
       )}
-    </View>
+    </Box>
   )
 }

@@ -1,7 +1,7 @@
 import { withMainArticle, type Word } from '@vocab/core'
 import type { ReactElement, ReactNode } from 'react'
-import { Text, View } from 'react-native'
 import { Label, type LabelProps } from '@/components/Label'
+import { Box, Span } from '@/components/primitives'
 import { WRITINGS } from '@/i18n'
 
 export interface AnswerParts {
@@ -31,17 +31,17 @@ export function WordAnswer(props: WordAnswerProps): ReactElement {
   const writing = WRITINGS[word.lang]
   const { article, term, aside } = { ...partsOf(word), ...marked }
   return (
-    <View className="max-w-full flex-row flex-wrap items-baseline justify-center gap-x-3">
+    <Box className="max-w-full flex-row flex-wrap items-baseline justify-center gap-x-3">
       <Label kind={kind} color={color} writing={writing} className="text-center">
-        {article !== '' && <Text className="font-medium text-ink-soft">{article}</Text>}
-        <Text testID="shown-answer">{term}</Text>
+        {article !== '' && <Span className="font-medium text-ink-soft">{article}</Span>}
+        <Span testID="shown-answer">{term}</Span>
       </Label>
       {aside !== undefined && (
         <Label color="ink-soft" writing={writing} testID="shown-reading">
           {aside}
         </Label>
       )}
-    </View>
+    </Box>
   )
 }
 

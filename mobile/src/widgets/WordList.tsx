@@ -1,8 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
 import type { Word } from '@vocab/core'
 import type { Pool } from '@vocab/words'
-import { useCallback, type ReactElement, type Ref } from 'react'
-import { Platform } from 'react-native'
+import { useCallback, useState, type ReactElement, type Ref } from 'react'
 import { Button } from '@/components/Button'
 import { usePremium } from '@/stores/premiumStore'
 import { WordRow } from './WordRow'
@@ -18,12 +17,13 @@ interface WordListProps extends Pick<
   ref?: Ref<FlashListRef<Word>>
 }
 
-/** Each search key redraws every row, and the web's default keeps a second screenful of them. */
-const DRAW_DISTANCE = Platform.select({ web: 80 })
+const SCROLLING_BUFFER = 400
 const KEEP_TOP = { disabled: true }
 
 export function WordList({ words, pool, removal, ...list }: WordListProps): ReactElement {
   const premium = usePremium()
+  // Each search key redraws every row, so rows out of view are drawn only once this list scrolls.
+  const [scrolled, setScrolled] = useState<readonly Word[]>()
   const renderItem = useCallback(
     ({ item: word }: { item: Word }) => (
       <WordRow
@@ -50,7 +50,8 @@ export function WordList({ words, pool, removal, ...list }: WordListProps): Reac
     <FlashList
       data={words}
       tabIndex={0}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={scrolled === words ? SCROLLING_BUFFER : 0}
+      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setScrolled(words)}
       renderItem={renderItem}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={KEEP_TOP}

@@ -2,8 +2,8 @@ import { isUnlocked, type Level, type Word } from '@vocab/core'
 import type { Pool } from '@vocab/words'
 import { router } from 'expo-router'
 import { memo, type ComponentProps, type ReactElement, type ReactNode } from 'react'
-import { View } from 'react-native'
 import { Label } from '@/components/Label'
+import { Box } from '@/components/primitives'
 import { Tag } from '@/components/Tag'
 import { Touch } from '@/components/Touch'
 import { useTranslator, WRITINGS } from '@/i18n'
@@ -23,9 +23,9 @@ export function WordTags({ level, examName }: { level: Level; examName?: string 
 // A recycled row usually keeps its labels, and a search key redraws every row.
 const TagColumn = memo(function TagColumn(props: ComponentProps<typeof WordTags>): ReactElement {
   return (
-    <View className="max-w-[45%] items-end gap-1">
+    <Box className="max-w-[45%] items-end gap-1">
       <WordTags {...props} />
-    </View>
+    </Box>
   )
 })
 
@@ -44,9 +44,9 @@ export function WordRow({ word, pool, premium, action }: WordRowProps): ReactEle
     <Touch
       testID="word-row"
       onPress={unlocked ? open : openPaywall}
-      className={`min-h-[68px] flex-row items-center gap-2 rounded-md border-2 border-line bg-surface px-3 py-2 active:opacity-60 ${action ? 'flex-1' : 'mx-4 mb-2'}`}
+      className={`min-h-[72px] flex-row items-center gap-2 rounded-md border-2 border-line bg-surface px-3 py-2 active:opacity-60 ${action ? 'flex-1' : 'mx-4 mb-2'}`}
     >
-      <View className="flex-1 items-start">
+      <Box className="flex-1 items-start">
         <Label kind="strong" writing={WRITINGS[word.lang]} testID="word-term">
           {word.term}
         </Label>
@@ -57,15 +57,15 @@ export function WordRow({ word, pool, premium, action }: WordRowProps): ReactEle
         ) : (
           <PremiumTag locked />
         )}
-      </View>
+      </Box>
       <TagColumn level={word.level} examName={pool.examNames[word.source]} />
     </Touch>
   )
   if (!action) return row
   return (
-    <View className="mx-4 mb-2 flex-row items-center gap-2">
+    <Box className="mx-4 mb-2 flex-row items-center gap-2">
       {row}
       {action}
-    </View>
+    </Box>
   )
 }

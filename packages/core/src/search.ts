@@ -46,16 +46,18 @@ export function createSearch(words: readonly Word[]): (query: string) => readonl
     if (isTooLong(query)) return []
     if (cleanTyping(query) === '') return words
     const wanted = [...new Set(queryKeys(query, words[0]))].filter((key) => key !== '')
+    const ranks = wanted.map((key) => ({ key, whole: `\n${key}\n`, start: `\n${key}` }))
     const exact: Word[] = []
     const prefix: Word[] = []
     const part: Word[] = []
     for (const { word, keys, withArticle } of entries) {
-      const key = wanted.find((candidate) => keys.includes(candidate))
-      if (key === undefined) {
-        if (wanted.includes(withArticle)) exact.push(word)
-      } else if (keys.includes(`\n${key}\n`)) exact.push(word)
-      else (keys.includes(`\n${key}`) ? prefix : part).push(word)
+      for (const { key, whole, start } of ranks) {
+        if (withArticle === key) exact.push(word)
+        else if (!keys.includes(key)) continue
+        else (keys.includes(whole) ? exact : keys.includes(start) ? prefix : part).push(word)
+        break
+      }
     }
-    return [...exact, ...prefix, ...part]
+    return exact.concat(prefix, part)
   }
 }

@@ -40,35 +40,43 @@ export interface Pool extends Omit<Bundle, 'rows'> {
   byId: Map<string, Word>
 }
 
-const NONE: readonly string[] = []
-const list = (joined: string): readonly string[] => (joined === '' ? NONE : joined.split('|'))
+/** Most lists are empty or repeat, as articles and topics do, so equal ones are shared. */
+function createListReader(): (joined: string) => readonly string[] {
+  const lists = new Map<string, readonly string[]>([['', []]])
+  return (joined) => {
+    const list = lists.get(joined) ?? joined.split('|')
+    lists.set(joined, list)
+    return list
+  }
+}
 
 /** The target language's words, each with its prompt in the native language. */
 export function joinPair(native: Bundle, { rows, ...target }: Bundle): Pool {
-  const prompts = new Map(native.rows.map((row) => [row[0], row]))
-  const words: Word[] = []
+  const prompts = new Map<string, BundleRow>()
+  for (const row of native.rows) prompts.set(row[0], row)
+  const list = createListReader()
+  const byId = new Map<string, Word>()
+  // By index, because destructuring a row runs an iterator, and this loop runs once, cold.
   for (const row of rows) {
-    const [conceptId, term, example, pos, level, source, categoryIds, ...spellings] = row
-    const [articles, accepted, synonyms, readings] = spellings
-    const prompt = prompts.get(conceptId)
-    if (source === '' || !prompt) continue
-    words.push({
-      id: wordIdOf(target.lang, conceptId),
+    const prompt = prompts.get(row[0])
+    if (row[5] === '' || !prompt) continue
+    const id = wordIdOf(target.lang, row[0])
+    byId.set(id, {
+      id,
       lang: target.lang,
-      term,
-      example,
-      pos,
-      level,
-      source,
-      categoryIds: list(categoryIds),
-      articles: list(articles),
-      accepted: list(accepted),
-      synonyms: list(synonyms),
-      readings: list(readings),
+      term: row[1],
+      example: row[2],
+      pos: row[3],
+      level: row[4],
+      source: row[5],
+      categoryIds: list(row[6]),
+      articles: list(row[7]),
+      accepted: list(row[8]),
+      synonyms: list(row[9]),
+      readings: list(row[10]),
       prompt: prompt[1],
       promptExample: prompt[2],
     })
   }
-  const byId = new Map(words.map((word) => [word.id, word]))
-  return { ...target, nativeLang: native.lang, words, byId }
+  return { ...target, nativeLang: native.lang, words: [...byId.values()], byId }
 }

@@ -1,10 +1,10 @@
 import { isUnlocked } from '@vocab/core'
 import { Redirect, router } from 'expo-router'
 import { useMemo, type ReactElement } from 'react'
-import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Page } from '@/components/Page'
 import { Placeholder } from '@/components/Placeholder'
+import { Box } from '@/components/primitives'
 import { useTranslator } from '@/i18n'
 import { setMark, useMarks } from '@/stores/marksStore'
 import { usePremium } from '@/stores/premiumStore'
@@ -51,7 +51,7 @@ function Favorites({ pool, profile }: PoolProps): ReactElement {
           testID: 'remove-favorite',
           remove: (word) => setMark(word, { favorite: false }),
         }}
-        ListHeaderComponent={<View className="h-4" />}
+        ListHeaderComponent={<Box className="h-4" />}
         ListEmptyComponent={
           <Placeholder
             icon="star"

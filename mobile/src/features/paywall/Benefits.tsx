@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { Card } from '@/components/Card'
 import { Icon } from '@/components/Icon'
 import { Label } from '@/components/Label'
+import { Box } from '@/components/primitives'
 import { useTranslator } from '@/i18n'
 
 const BENEFITS = [
@@ -17,10 +17,10 @@ export function Benefits(): ReactElement {
   return (
     <Card>
       {BENEFITS.map(([name, icon]) => (
-        <View key={name} className="flex-row items-center gap-3">
+        <Box key={name} className="flex-row items-center gap-3">
           <Icon name={icon} color="primary-edge" size={18} />
           <Label kind="strong">{t(`paywall.${name}`)}</Label>
-        </View>
+        </Box>
       ))}
     </Card>
   )

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { Button } from '@/components/Button'
+import { Box } from '@/components/primitives'
 import { Spoken } from '@/components/Spoken'
 import { useTranslator } from '@/i18n'
 import { flip, gradeFlashcard } from '@/stores/practiceActions'
@@ -32,7 +32,7 @@ export function FlashcardTurn(props: TurnProps): ReactElement {
           {remark?.kind === 'lastWord' && <LastWordNote />}
         </Spoken>
       </PromptCard>
-      <View className="flex-row gap-2">
+      <Box className="flex-row gap-2">
         {side === 'flipped' && (
           <Button
             tone="plain"
@@ -43,7 +43,7 @@ export function FlashcardTurn(props: TurnProps): ReactElement {
           />
         )}
         <Button ref={mainButton} className="flex-1" {...main} />
-      </View>
+      </Box>
       <WordActions cramped={props.cramped} />
     </>
   )

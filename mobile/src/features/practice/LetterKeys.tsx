@@ -1,8 +1,9 @@
 import type { LangCode } from '@vocab/core'
 import { specialLettersOf } from '@vocab/core/grading'
 import { memo, type ReactElement } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView } from 'react-native'
 import { Label } from '@/components/Label'
+import { Box } from '@/components/primitives'
 import { Touch } from '@/components/Touch'
 import { useTranslator, WRITINGS } from '@/i18n'
 
@@ -36,7 +37,7 @@ export const LetterKeys = memo(function LetterKeys({
       </Label>
     </Touch>
   ))
-  if (!inOneRow) return <View className="flex-row flex-wrap gap-1">{keys}</View>
+  if (!inOneRow) return <Box className="flex-row flex-wrap gap-1">{keys}</Box>
   return (
     <ScrollView
       horizontal

@@ -1,8 +1,8 @@
 import type { Word } from '@vocab/core'
 import { markDifference, type Segment } from '@vocab/core/grading'
 import type { ReactElement, ReactNode } from 'react'
-import { Text } from 'react-native'
 import { Label } from '@/components/Label'
+import { Span } from '@/components/primitives'
 import { WRITINGS } from '@/i18n'
 import { WordAnswer, type AnswerParts } from '@/widgets/WordAnswer'
 
@@ -18,9 +18,9 @@ function marked(segments: Segment[], className: string, from = 0, to = Infinity)
     offset += whole.length
     if (!differs || text === '') return text
     return (
-      <Text key={index} testID="difference" className={className}>
+      <Span key={index} testID="difference" className={className}>
         {text}
-      </Text>
+      </Span>
     )
   })
 }

@@ -1,9 +1,9 @@
 import { isUnlocked } from '@vocab/core'
 import { memo, type ReactElement } from 'react'
-import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Icon } from '@/components/Icon'
 import { Label } from '@/components/Label'
+import { Box } from '@/components/primitives'
 import { ProgressBar } from '@/components/ProgressBar'
 import { useTranslator } from '@/i18n'
 import { setMark, useMark } from '@/stores/marksStore'
@@ -22,7 +22,7 @@ const FavoriteButton = memo(function FavoriteButton(
   const favorite = (useMark(word)?.favorite ?? false) && unlocked
   const label = t('word.favorite')
   return (
-    <View>
+    <Box>
       <Button
         square
         icon="star"
@@ -33,14 +33,14 @@ const FavoriteButton = memo(function FavoriteButton(
         onPress={unlocked ? () => setMark(word, { favorite: !favorite }) : openPaywall}
       />
       {!unlocked && (
-        <View
+        <Box
           testID="lock"
           className="pointer-events-none absolute -end-1 -top-1 rounded-pill bg-amber p-0.5"
         >
           <Icon name="lock" size={10} />
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   )
 })
 
@@ -59,7 +59,7 @@ export function PracticeHeader({
   const { index, wordIds } = turn.session
   const total = wordIds.length
   return (
-    <View className="flex-row items-center gap-2">
+    <Box className="flex-row items-center gap-2">
       <Button
         square
         tone="plain"
@@ -68,7 +68,7 @@ export function PracticeHeader({
         testID="exit-session"
         onPress={exit}
       />
-      <View className="flex-1 gap-0.5">
+      <Box className="flex-1 gap-0.5">
         <Label
           kind="caption"
           color="ink-soft"
@@ -80,7 +80,7 @@ export function PracticeHeader({
           {t('common.fraction', { done: turn.finished ? index : index + 1, total })}
         </Label>
         <ProgressBar label={t('practice.progress')} value={index} max={total} />
-      </View>
+      </Box>
       <FavoriteButton word={turn.word} premium={turn.premium} />
       <Button
         square
@@ -91,6 +91,6 @@ export function PracticeHeader({
         testID="practice-menu"
         onPress={onToggleMenu}
       />
-    </View>
+    </Box>
   )
 }

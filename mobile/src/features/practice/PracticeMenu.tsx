@@ -1,8 +1,8 @@
 import { MAX_REPS, MIN_REPS } from '@vocab/core'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Card, Section } from '@/components/Card'
+import { Box } from '@/components/primitives'
 import { Stepper } from '@/components/Stepper'
 import { useTranslator } from '@/i18n'
 import { changeReps, reset } from '@/stores/practiceActions'
@@ -28,7 +28,7 @@ export function PracticeMenu(props: TurnProps & { onClose: () => void }): ReactE
     <Button
       small
       tone="plain"
-      icon="rotate-left"
+      icon={compact ? undefined : 'rotate-left'}
       label={t('practice.reset')}
       testID="reset-session"
       disabled={isOver}
@@ -39,21 +39,21 @@ export function PracticeMenu(props: TurnProps & { onClose: () => void }): ReactE
 
   if (compact) {
     return (
-      <View className="flex-row items-center gap-3">
+      <Box className="flex-row items-center gap-3">
         {stepper}
         {resetButton}
-      </View>
+      </Box>
     )
   }
   return (
     <Card selected tight>
-      <View className="gap-2 py-1">
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <Box className="gap-2 py-1">
+        <Box className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Section title={t('reps.title')} />
           {stepper}
-        </View>
+        </Box>
         {resetButton}
-      </View>
+      </Box>
     </Card>
   )
 }

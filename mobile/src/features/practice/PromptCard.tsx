@@ -1,9 +1,10 @@
 import type { Mode } from '@vocab/core'
 import { givesAnswerAway } from '@vocab/core/grading'
 import { useRef, type ReactElement, type ReactNode } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView } from 'react-native'
 import { Card } from '@/components/Card'
 import { Label } from '@/components/Label'
+import { Box } from '@/components/primitives'
 import { Tag } from '@/components/Tag'
 import { useTranslator } from '@/i18n'
 import { MODE_ICONS } from '@/widgets/modeIcons'
@@ -36,7 +37,7 @@ export function PromptCard(props: PromptCardProps): ReactElement {
       : 'display'
 
   const prompt = (
-    <View
+    <Box
       aria-live="polite"
       className={compact ? 'flex-1 flex-row flex-wrap items-baseline gap-x-2' : 'items-center'}
     >
@@ -46,17 +47,17 @@ export function PromptCard(props: PromptCardProps): ReactElement {
       <Label kind="caption" color="ink-soft">
         {t(`pos.${word.pos}`)}
       </Label>
-    </View>
+    </Box>
   )
 
   return (
     <Card tight className="max-h-[360px] flex-1">
-      <View
+      <Box
         className={`flex-row items-center justify-between gap-x-2 ${compact ? '' : 'min-h-11 flex-wrap'}`}
       >
         {compact ? prompt : modeTag}
         {counter ?? (compact && modeTag)}
-      </View>
+      </Box>
       <ScrollView
         ref={scroller}
         onContentSizeChange={() =>
@@ -76,7 +77,7 @@ export function PromptCard(props: PromptCardProps): ReactElement {
             {word.promptExample}
           </Label>
         )}
-        <View className="grow justify-center">{children}</View>
+        <Box className="grow justify-center">{children}</Box>
       </ScrollView>
     </Card>
   )

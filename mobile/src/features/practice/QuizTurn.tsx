@@ -1,7 +1,7 @@
 import type { Word } from '@vocab/core'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { Button } from '@/components/Button'
+import { Box } from '@/components/primitives'
 import { Spoken } from '@/components/Spoken'
 import { useTranslator, WRITINGS } from '@/i18n'
 import { chooseOption, showNextWord } from '@/stores/practiceActions'
@@ -51,14 +51,14 @@ export function QuizTurn({ options, ...props }: TurnProps & { options: Word[] })
         </Spoken>
       </PromptCard>
       {/* The focus starts on the group, so that an Enter left over from typing picks nothing. */}
-      <View
+      <Box
         ref={finished ? undefined : firstControl}
         tabIndex={-1}
         testID="quiz-options"
         className="flex-row flex-wrap gap-2 web:outline-none"
       >
         {options.map(optionButton)}
-      </View>
+      </Box>
       {finished ? (
         <Button
           ref={firstControl}

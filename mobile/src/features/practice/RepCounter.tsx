@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { Label } from '@/components/Label'
+import { Box } from '@/components/primitives'
 import { Spoken } from '@/components/Spoken'
 import { Touch } from '@/components/Touch'
 import { useTranslator } from '@/i18n'
@@ -17,18 +17,18 @@ export function RepCounter(props: TurnProps & { onPress: () => void }): ReactEle
     <Touch
       aria-label={`${t('reps.title')}: ${text}`}
       onPress={onPress}
-      className="min-h-11 min-w-11 justify-center active:opacity-60"
+      className={`min-h-11 min-w-11 justify-center active:opacity-60 ${props.cramped ? '-my-2' : ''}`}
     >
       <Spoken says={text} className={compact ? 'items-center' : 'flex-row items-center gap-2'}>
-        <View className="flex-row gap-1">
+        <Box className="flex-row gap-1">
           {Array.from({ length: reps }, (_, pip) => (
-            <View
+            <Box
               key={pip}
               testID={pip < done ? 'pip-done' : 'pip'}
               className={`rounded-pill border-2 ${compact ? 'h-3 w-3' : 'h-4 w-4'} ${pip < done ? 'border-primary-edge bg-primary' : 'border-outline bg-surface'}`}
             />
           ))}
-        </View>
+        </Box>
         <Label
           kind={compact ? 'caption' : 'strong'}
           color={done === reps ? 'primary-ink' : 'ink'}

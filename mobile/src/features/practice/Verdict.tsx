@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { Icon, type IconName } from '@/components/Icon'
 import { Label, type InkColor } from '@/components/Label'
+import { Box } from '@/components/primitives'
 import { useTranslator } from '@/i18n'
 
 const LOOKS = {
@@ -20,7 +20,7 @@ export interface VerdictProps {
 export function Verdict({ kind, message }: VerdictProps): ReactElement {
   const { icon, color } = LOOKS[kind]
   return (
-    <View
+    <Box
       testID={`verdict-${kind}`}
       className="max-w-full flex-row items-center justify-center gap-1.5"
     >
@@ -28,7 +28,7 @@ export function Verdict({ kind, message }: VerdictProps): ReactElement {
       <Label kind="note" color={color}>
         {message}
       </Label>
-    </View>
+    </Box>
   )
 }
 

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { useWindowDimensions } from 'react-native'
 import { Button } from '@/components/Button'
+import { Box } from '@/components/primitives'
 import { useTranslator } from '@/i18n'
 import { markKnown, reveal, skip } from '@/stores/practiceActions'
 
@@ -25,7 +26,7 @@ export const WordActions = memo(function WordActions(props: WordActionsProps): R
     className: cramped ? '' : 'grow',
   } as const
   return (
-    <View className={`flex-row ${cramped ? 'gap-1' : 'flex-wrap gap-2'}`}>
+    <Box className={`flex-row ${cramped ? 'gap-1' : 'flex-wrap gap-2'}`}>
       <Button
         {...common}
         icon={hasIcons ? 'eye' : undefined}
@@ -47,6 +48,6 @@ export const WordActions = memo(function WordActions(props: WordActionsProps): R
         testID="mark-known"
         onPress={markKnown}
       />
-    </View>
+    </Box>
   )
 })

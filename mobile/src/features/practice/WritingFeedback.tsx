@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react'
-import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Label } from '@/components/Label'
+import { Box } from '@/components/primitives'
 import { Spoken } from '@/components/Spoken'
 import { useTranslator } from '@/i18n'
 import { takeBackMiss } from '@/stores/practiceActions'
@@ -54,7 +54,7 @@ export function WritingFeedback({ turn, compact, cramped }: TurnProps): ReactEle
   ]
 
   return (
-    <View className={compact ? 'flex-row items-center gap-2' : 'items-center gap-1'}>
+    <Box className={compact ? 'flex-row items-center gap-2' : 'items-center gap-1'}>
       <Spoken
         says={says.filter(Boolean).join(' ')}
         className={`max-w-full items-center ${compact ? 'flex-1' : 'gap-0.5'}`}
@@ -86,10 +86,10 @@ export function WritingFeedback({ turn, compact, cramped }: TurnProps): ReactEle
           tone="plain"
           label={t('practice.typo')}
           testID="typo"
-          className={compact ? 'max-w-[40%]' : ''}
+          className={compact ? 'max-w-[36%]' : ''}
           onPress={takeBackMiss}
         />
       )}
-    </View>
+    </Box>
   )
 }

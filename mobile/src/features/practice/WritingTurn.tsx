@@ -1,11 +1,12 @@
 import { useFocusEffect } from 'expo-router'
 import { useCallback, useEffect, type ReactElement } from 'react'
-import { View, type TextInputSubmitEditingEvent } from 'react-native'
+import type { TextInputSubmitEditingEvent } from 'react-native'
 import { Button } from '@/components/Button'
+import { Box } from '@/components/primitives'
 import { TextField } from '@/components/TextField'
 import { useTranslator, WRITINGS } from '@/i18n'
 import { connectField, readFieldText } from '@/stores/sessionStore'
-import { lexiconOf, submitAnswer, typeAnswer } from '@/stores/writingActions'
+import { submitAnswer, typeAnswer, warmUpGrader } from '@/stores/writingActions'
 import { LetterKeys } from './LetterKeys'
 import { PromptCard } from './PromptCard'
 import { RepCounter } from './RepCounter'
@@ -21,7 +22,7 @@ interface WritingTurnProps extends TurnProps {
 
 /** Stays mounted from one written word to the next, and so do the focus and the keyboard. */
 export function WritingTurn({ menuOpen, onToggleMenu, ...props }: WritingTurnProps): ReactElement {
-  const { turn, compact, cramped } = props
+  const { turn, short, cramped } = props
   const { pool, session, word, finished, remark } = turn
   const { t } = useTranslator()
   const { ref, write, caret, props: fieldProps } = useAnswerField()
@@ -33,8 +34,7 @@ export function WritingTurn({ menuOpen, onToggleMenu, ...props }: WritingTurnPro
   useEffect(focus, [focus, word, session.help, session.wordIds, remark])
   useEffect(() => void (menuOpen || focus()), [focus, menuOpen])
   useEffect(() => {
-    // Indexed while the learner reads the first prompt, so that the first verdict does not wait.
-    const timer = setTimeout(() => lexiconOf(pool), 50)
+    const timer = setTimeout(() => warmUpGrader(pool), 50)
     return () => clearTimeout(timer)
   }, [pool])
 
@@ -67,7 +67,7 @@ export function WritingTurn({ menuOpen, onToggleMenu, ...props }: WritingTurnPro
       >
         <WritingFeedback {...props} />
       </PromptCard>
-      <View className="flex-row items-center gap-2">
+      <Box className="flex-row items-center gap-2">
         <TextField
           ref={ref}
           {...fieldProps}
@@ -89,12 +89,12 @@ export function WritingTurn({ menuOpen, onToggleMenu, ...props }: WritingTurnPro
           className="max-w-[45%]"
           onPress={check}
         />
-      </View>
-      <View className={cramped ? 'flex-row gap-2' : 'gap-2'}>
+      </Box>
+      <Box className={cramped ? 'flex-row gap-2' : 'gap-2'}>
         {cramped && actions}
-        <LetterKeys lang={word.lang} inOneRow={compact} onInsert={insert} />
+        <LetterKeys lang={word.lang} inOneRow={short} onInsert={insert} />
         {!cramped && actions}
-      </View>
+      </Box>
     </>
   )
 }

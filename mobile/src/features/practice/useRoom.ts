@@ -1,12 +1,14 @@
 import { useCallback, useState } from 'react'
 import type { LayoutChangeEvent } from 'react-native'
 
-/** What gives way as height runs short, mostly to the keyboard. Each step includes the last. */
+/** What gives way as height runs short, mostly to the keyboard. */
 export interface Room {
   /** Feedback takes the place of the example. */
   snug: boolean
-  /** The prompt shares a line with the counter, and the letter keys keep to one row. */
+  /** The prompt shares a line with the counter. */
   compact: boolean
+  /** The letter keys keep to one row, which scrolls. */
+  short: boolean
   /** Buttons lose their labels and share the letter keys' row. */
   cramped: boolean
 }
@@ -20,5 +22,8 @@ export function useRoom(menuOpen: boolean): [Room, (event: LayoutChangeEvent) =>
     [],
   )
   const left = height - (menuOpen ? MENU_HEIGHT : 0)
-  return [{ snug: left < 700, compact: left < 540, cramped: height < 400 }, onLayout]
+  return [
+    { snug: left < 700, compact: left < 540, short: height < 540, cramped: height < 400 },
+    onLayout,
+  ]
 }

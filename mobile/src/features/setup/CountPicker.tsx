@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { Section } from '@/components/Card'
+import { Box } from '@/components/primitives'
 import { RangeSlider } from '@/components/RangeSlider'
 import { Stepper } from '@/components/Stepper'
 import { useTranslator } from '@/i18n'
@@ -15,8 +15,8 @@ interface CountPickerProps {
 export function CountPicker({ count, available, onChange }: CountPickerProps): ReactElement {
   const { t, number } = useTranslator()
   return (
-    <View>
-      <View className="flex-row flex-wrap items-center justify-between gap-2">
+    <Box>
+      <Box className="flex-row flex-wrap items-center justify-between gap-2">
         <Section title={t('setup.count')} hint={t('setup.available', { total: available })} />
         <Stepper
           testID="count"
@@ -25,7 +25,7 @@ export function CountPicker({ count, available, onChange }: CountPickerProps): R
           more={{ label: t('setup.more'), disabled: count >= available }}
           onStep={(by) => onChange(count + by)}
         />
-      </View>
+      </Box>
       <RangeSlider
         label={t('setup.count')}
         testID="count-slider"
@@ -34,6 +34,6 @@ export function CountPicker({ count, available, onChange }: CountPickerProps): R
         max={available}
         onChange={onChange}
       />
-    </View>
+    </Box>
   )
 }

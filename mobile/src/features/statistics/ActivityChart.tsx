@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { Card, Section } from '@/components/Card'
 import { Label } from '@/components/Label'
+import { Box } from '@/components/primitives'
 import { useTranslator } from '@/i18n'
 import { useRecentActivities } from '@/stores/progressStore'
 
@@ -21,7 +21,7 @@ export function ActivityChart(): ReactElement {
   return (
     <Card>
       <Section title={t('statistics.chart')} hint={t('statistics.chartHint')} />
-      <View
+      <Box
         accessible
         role="img"
         aria-label={inWords.join('; ')}
@@ -29,20 +29,20 @@ export function ActivityChart(): ReactElement {
         className="h-24 flex-row items-end gap-0.5"
       >
         {days.map((day, index) => (
-          <View
+          <Box
             key={day.date}
             className={`min-h-1 flex-1 rounded-pill ${day.activities === 0 ? 'bg-line' : index === DAYS - 1 ? 'bg-select-edge' : 'bg-primary-edge'}`}
             style={{ height: `${(100 * day.activities) / most}%` }}
           />
         ))}
-      </View>
-      <View className="flex-row justify-between gap-2">
+      </Box>
+      <Box className="flex-row justify-between gap-2">
         {[date(days[0]?.date ?? ''), total, t('statistics.today')].map((text) => (
           <Label key={text} kind="caption" color="ink-soft">
             {text}
           </Label>
         ))}
-      </View>
+      </Box>
     </Card>
   )
 }

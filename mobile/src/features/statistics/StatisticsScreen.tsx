@@ -1,8 +1,8 @@
 import { useMemo, type ReactElement } from 'react'
-import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { Card, Section, Wrap } from '@/components/Card'
 import { Page } from '@/components/Page'
+import { Box } from '@/components/primitives'
 import { Stat } from '@/components/Stat'
 import { useTranslator } from '@/i18n'
 import { setMark, useMarks } from '@/stores/marksStore'
@@ -30,7 +30,7 @@ function Statistics({ pool, profile }: PoolProps): ReactElement {
           remove: (word) => setMark(word, { known: false }),
         }}
         ListHeaderComponent={
-          <View className="gap-4 p-4 pb-2">
+          <Box className="gap-4 p-4 pb-2">
             <Banner
               icon="chart-simple"
               title={t('tab.statistics')}
@@ -60,7 +60,7 @@ function Statistics({ pool, profile }: PoolProps): ReactElement {
               title={t('statistics.known')}
               hint={known.length === 0 ? t('statistics.noneKnown') : undefined}
             />
-          </View>
+          </Box>
         }
       />
     </Page>

@@ -1,7 +1,7 @@
 import { withMainArticle, type Session, type Word } from '@vocab/core'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { Label } from '@/components/Label'
+import { Box } from '@/components/primitives'
 import { Tag } from '@/components/Tag'
 import { useTranslator, WRITINGS } from '@/i18n'
 
@@ -14,34 +14,34 @@ export function MissedWord({ word, session }: { word: Word; session: Session }):
   const writing = WRITINGS[word.lang]
   const reading = word.readings[0] === word.term ? undefined : word.readings[0]
   return (
-    <View
+    <Box
       testID="missed-word"
       className="mx-4 mb-2 gap-0.5 rounded-md border-2 border-line bg-surface px-3 py-2"
     >
-      <View className="flex-row flex-wrap items-center gap-x-2">
+      <Box className="flex-row flex-wrap items-center gap-x-2">
         <Label kind="heading" writing={writing}>
           {word.lang === 'ar' ? word.term : withMainArticle(word)}
         </Label>
-        <View className="grow items-start">
+        <Box className="grow items-start">
           <Label kind="note" color="ink-soft" writing={writing}>
             {reading}
           </Label>
-        </View>
+        </Box>
         <Tag tone={RESULT_TONES[result]} label={t(`summary.${result}`)} />
-      </View>
+      </Box>
       <Label kind="note" color="ink-soft">
         {word.prompt}
       </Label>
       {attempts.map((attempt) => (
-        <View key={attempt} className="flex-row flex-wrap gap-x-1">
+        <Box key={attempt} className="flex-row flex-wrap gap-x-1">
           <Label kind="note" color="ink-soft">
             {t(session.wordModes[word.id] === 'quiz' ? 'summary.youChose' : 'summary.youTyped')}
           </Label>
           <Label kind="note" color="danger-ink" writing={writing} testID="missed-attempt">
             {attempt}
           </Label>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   )
 }

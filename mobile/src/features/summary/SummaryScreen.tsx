@@ -2,12 +2,12 @@ import { isUnlocked, summarize, type Word } from '@vocab/core'
 import { FlashList } from '@shopify/flash-list'
 import { Redirect } from 'expo-router'
 import { useMemo, type ReactElement } from 'react'
-import { View } from 'react-native'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { Card, Section, Wrap } from '@/components/Card'
 import { Notice } from '@/components/Notice'
 import { Page } from '@/components/Page'
+import { Box } from '@/components/primitives'
 import { Stat } from '@/components/Stat'
 import { useTranslator } from '@/i18n'
 import { usePremium } from '@/stores/premiumStore'
@@ -45,7 +45,7 @@ function Summary({ pool, profile }: PoolProps): ReactElement {
   }
 
   const overview = (
-    <View className="gap-4 p-4 pb-2">
+    <Box className="gap-4 p-4 pb-2">
       <Banner
         icon="trophy"
         title={t('summary.title')}
@@ -69,7 +69,7 @@ function Summary({ pool, profile }: PoolProps): ReactElement {
       ) : (
         <Notice tone="good" message={t('summary.noneMissed')} />
       )}
-    </View>
+    </Box>
   )
 
   return (

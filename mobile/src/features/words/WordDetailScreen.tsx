@@ -2,10 +2,10 @@ import { isUnlocked, type Word } from '@vocab/core'
 import type { Pool } from '@vocab/words'
 import { Redirect, useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
 import { Card, Wrap } from '@/components/Card'
 import { Label } from '@/components/Label'
 import { Page } from '@/components/Page'
+import { Box } from '@/components/primitives'
 import { Row, SwitchRow } from '@/components/Row'
 import { Tag } from '@/components/Tag'
 import { useTranslator } from '@/i18n'
@@ -40,18 +40,18 @@ function WordDetail({ word, pool }: { word: Word; pool: Pool }): ReactElement {
           <WordTags level={word.level} examName={pool.examNames[word.source]} />
           <Tag label={t(`pos.${word.pos}`)} />
         </Wrap>
-        <View className="max-w-full items-center">
+        <Box className="max-w-full items-center">
           <WordAnswer word={word} color="ink" />
           <WordExample word={word} />
-        </View>
-        <View className="items-center self-stretch border-t-2 border-line pt-3">
+        </Box>
+        <Box className="items-center self-stretch border-t-2 border-line pt-3">
           <Label kind="heading" testID="translation" className="text-center">
             {word.prompt}
           </Label>
           <Label color="ink-soft" className="text-center">
             {word.promptExample}
           </Label>
-        </View>
+        </Box>
       </Card>
       <Card>
         <SwitchRow

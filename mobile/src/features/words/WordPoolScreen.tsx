@@ -7,11 +7,11 @@ import {
   type WordFilter,
 } from '@vocab/core'
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react'
-import { View } from 'react-native'
 import { Button } from '@/components/Button'
 import { Label } from '@/components/Label'
 import { Page } from '@/components/Page'
 import { Placeholder } from '@/components/Placeholder'
+import { Box } from '@/components/primitives'
 import { Sheet } from '@/components/Sheet'
 import { TextField } from '@/components/TextField'
 import { useTranslator } from '@/i18n'
@@ -28,14 +28,17 @@ function WordPool({ pool }: PoolProps): ReactElement {
   const [query, setQuery] = useState('')
   const [filter, setFilter] = useState(NO_FILTER)
   const [filtering, setFiltering] = useState(false)
+  const isFiltered = filter.levels.length + filter.categoryIds.length > 0
   const found = useSearch(pool, query)
-  const words = useMemo(() => found.filter((word) => matchesFilter(word, filter)), [found, filter])
+  const words = useMemo(
+    () => (isFiltered ? found.filter((word) => matchesFilter(word, filter)) : found),
+    [found, filter, isFiltered],
+  )
   useEffect(() => {
     if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop()
   }, [words])
   const openFilters = useCallback(() => setFiltering(true), [])
 
-  const isFiltered = filter.levels.length + filter.categoryIds.length > 0
   const count = t('common.words', { count: words.length })
   // Anyone may filter by a Premium level or route: its words then show their locks.
   const filterProps = { filter, onChange: setFilter, allOpen: true, testPrefix: 'pool-' }
@@ -50,16 +53,16 @@ function WordPool({ pool }: PoolProps): ReactElement {
 
   return (
     <Page fixed inTabs testID="word-pool">
-      <View className="gap-2 p-4 pb-3">
-        <View className="flex-row flex-wrap items-baseline justify-between gap-x-2">
+      <Box className="gap-2 p-4 pb-3">
+        <Box className="flex-row flex-wrap items-baseline justify-between gap-x-2">
           <Label kind="title" role="heading" aria-level={1}>
             {t('words.title')}
           </Label>
           <Label kind="note" color="ink-soft" aria-live="polite" testID="word-count">
             {count}
           </Label>
-        </View>
-        <View className="flex-row items-center gap-2">
+        </Box>
+        <Box className="flex-row items-center gap-2">
           <TextField
             label={t('words.search')}
             placeholder={t('words.search')}
@@ -76,8 +79,8 @@ function WordPool({ pool }: PoolProps): ReactElement {
             testID="open-filters"
             onPress={openFilters}
           />
-        </View>
-      </View>
+        </Box>
+      </Box>
       <WordList
         ref={list}
         words={words}

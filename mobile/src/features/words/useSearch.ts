@@ -16,7 +16,7 @@ function searchOf(pool: Pool): ReturnType<typeof createSearch> {
 /** The index is built after the screen has painted, and before a hand reaches the field. */
 export function useSearch(pool: Pool, query: string): readonly Word[] {
   useEffect(() => {
-    const timer = setTimeout(() => searchOf(pool), INDEX_DELAY_MS)
+    const timer = setTimeout(() => searchOf(pool)('warm up'), INDEX_DELAY_MS)
     return () => clearTimeout(timer)
   }, [pool])
   return useMemo(() => (query === '' ? pool.words : searchOf(pool)(query)), [pool, query])
