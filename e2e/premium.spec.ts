@@ -119,6 +119,17 @@ test('the pool scrolls to its last word, and a new search starts from the top', 
   await expect(app.id('word-term').getByText('ja', { exact: true })).toBeInViewport()
 })
 
+test('a list on a hidden screen draws no more rows, and keeps its place', async ({ app }) => {
+  await app.open(FREE, '/words')
+  await app.id('word-row').first().hover()
+  await app.page.mouse.wheel(0, 3000)
+  const term = app.id('word-term').getByText(words[42]!.term, { exact: true })
+  await term.click()
+  await app.tap('toggle-known', 'back', 'tab-settings', 'open-paywall', 'back', 'tab-words')
+  await expect(term).toBeInViewport()
+  expect(await app.page.getByTestId('word-row').count()).toBeLessThan(60)
+})
+
 test('a word found in the pool becomes a favorite, and is practised', async ({ app }) => {
   await app.open({ ...profile('en', 'zh'), ...premium() }, '/words')
   await app.id('search').fill('xue2 xiao')

@@ -1,8 +1,9 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list'
 import type { Word } from '@vocab/core'
 import type { Pool } from '@vocab/words'
 import { useCallback, useState, type ReactElement, type Ref } from 'react'
 import { Button } from '@/components/Button'
+import { List } from '@/components/List'
 import { usePremium } from '@/stores/premiumStore'
 import { WordRow } from './WordRow'
 
@@ -47,7 +48,7 @@ export function WordList({ words, pool, removal, ...list }: WordListProps): Reac
     [pool, premium, removal],
   )
   return (
-    <FlashList
+    <List
       data={words}
       tabIndex={0}
       drawDistance={scrolled === words ? SCROLLING_BUFFER : 0}

@@ -41,5 +41,3 @@ export const typeScale = {
 
 export const SPACE_STEP = 4
 export const COLUMN_WIDTH = 560
-
-export const durations = { quick: 120, usual: 220, slow: 320 } as const

@@ -26,10 +26,10 @@ export interface Cell {
   fields: Partial<Record<(typeof CELL_FIELDS)[number], string[]>>
 }
 
-export const splitList = (text: string): string[] => text.split(';').map((item) => item.trim())
+const splitList = (text: string): string[] => text.split(';').map((item) => item.trim())
 
 /** The rows of a source file, without blank lines and comments. A missing file has none. */
-export function readRows(file: string): string[][] {
+function readRows(file: string): string[][] {
   const fullPath = path.join(SOURCE_DIR, file)
   if (!existsSync(fullPath)) return []
   return readFileSync(fullPath, 'utf8')

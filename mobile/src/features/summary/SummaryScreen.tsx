@@ -1,10 +1,10 @@
 import { isUnlocked, summarize, type Word } from '@vocab/core'
-import { FlashList } from '@shopify/flash-list'
 import { Redirect } from 'expo-router'
 import { useMemo, type ReactElement } from 'react'
 import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
 import { Card, Section, Wrap } from '@/components/Card'
+import { List } from '@/components/List'
 import { Notice } from '@/components/Notice'
 import { Page } from '@/components/Page'
 import { Box } from '@/components/primitives'
@@ -99,7 +99,7 @@ function Summary({ pool, profile }: PoolProps): ReactElement {
         </>
       }
     >
-      <FlashList
+      <List
         data={missed}
         tabIndex={0}
         ListHeaderComponent={overview}

@@ -1,7 +1,7 @@
 import { currentWordId, FRESH_WORD, orderOf, type Session, type SessionRecords } from './session'
 import { settle, type Step } from './step'
 
-export const UNDO_WINDOW_MS = 10_000
+const UNDO_WINDOW_MS = 10_000
 
 export interface SessionSnapshot {
   session: Session
