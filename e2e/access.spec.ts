@@ -117,6 +117,13 @@ test('Arabic mirrors at once: the back arrow, the slider, progress and the chart
   await expect(app.field).toHaveAttribute('dir', 'ltr')
 })
 
+test('a button centres what it is told to centre', async ({ app }) => {
+  await app.open(profile('en', 'de'), '/settings')
+  for (const id of ['tab-home', 'default-reps-2', 'strict-spelling']) {
+    await expect(app.id(id)).toHaveCSS('align-items', 'center')
+  }
+})
+
 test('Chinese and Japanese text each carry their own language tag', async ({ app }) => {
   await app.open(profile('zh', 'ja'), '/word/ja:water')
   const langOf = (id: string) =>

@@ -3,6 +3,11 @@
 
 /* What a View and a Text start from, for the web's bare primitives. */
 @layer base {
+  html {
+    font-family:
+      -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+  }
+
   .box {
     position: relative;
     z-index: 0;
@@ -14,7 +19,8 @@
     min-height: 0;
   }
 
-  button.box {
+  /* :where, so that a utility class still wins. */
+  :where(button).box {
     align-items: stretch;
     text-align: start;
     user-select: none;

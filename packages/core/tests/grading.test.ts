@@ -70,6 +70,7 @@ test.each<[LangCode, string, Partial<Word>, string, string]>([
   ['ko', '학교', {}, '학 교', 'lenient spacing'],
   ['ja', '切手', read('きって'), 'きつて', 'wrong small_kana'],
   ['ja', 'コーヒー', {}, 'コ-ヒ-', 'wrong long_mark'],
+  ['ja', '猫', { accepted: ['ネコ'], ...read('ねこ') }, 'ねこ', 'lenient reading'],
   ['ja', 'パン', {}, 'ﾊﾟﾝ', 'exact exact'],
   ['ja', 'Tシャツ', {}, 'ｔしゃつ', 'lenient kana_script'],
   ['zh', '女', read('nǚ'), 'nu:', 'lenient reading'],

@@ -66,14 +66,16 @@ export function matchSpelling(typed: string, word: Spelling): Match | null {
   const exact = forms.find(({ prepared }) => prepared === typed)
   if (exact) return { form: exact.form, leniencies: [] }
 
+  const readings = word.readings.map((reading) => prepare(reading, lang))
+  const asReading: Match = { form: word.term, leniencies: ['reading'] }
+  // Before the other spellings: ねこ is the reading of 猫, not a slip for its spelling ネコ.
+  if (readings.includes(typed)) return asReading
   for (const { form, prepared } of forms) {
     const leniencies = leniently(prepared, typed, rules)
     if (leniencies) return { form, leniencies }
   }
-  const isReading = word.readings
-    .map((reading) => prepare(reading, lang))
-    .some((reading) =>
-      lang === 'zh' ? matchesPinyin(reading, typed) : leniently(reading, typed, rules),
-    )
-  return isReading ? { form: word.term, leniencies: ['reading'] } : null
+  const isReading = readings.some((reading) =>
+    lang === 'zh' ? matchesPinyin(reading, typed) : leniently(reading, typed, rules),
+  )
+  return isReading ? asReading : null
 }
