@@ -55,7 +55,7 @@ const SCRIPTS = fc.sample(
 
 const everything = () =>
   JSON.stringify(ALL_TABLES.map((table) => Object.entries(readTable(table)).sort()))
-const settle = () => jest.advanceTimersByTimeAsync(1)
+const settle = () => jest.advanceTimersByTimeAsync(100)
 const isOver = () => latestView().session?.status === 'completed'
 
 /** Plays until the device dies, and gives the data as it stood after each move that was shown. */

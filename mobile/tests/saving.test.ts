@@ -13,7 +13,7 @@ import { begin, currentWord, germanPool, onboard } from './support/learner'
 jest.useFakeTimers()
 
 let pool: Pool
-const wait = (ms = 1) => jest.advanceTimersByTimeAsync(ms)
+const wait = (ms = 100) => jest.advanceTimersByTimeAsync(ms)
 const session = () => latestView().session!
 const tables = () =>
   Object.fromEntries(ALL_TABLES.map((table) => [table.name, { ...readTable(table) }]))

@@ -1,6 +1,14 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list'
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list'
 import { useIsFocused } from 'expo-router'
-import { Activity, type ComponentProps, type ReactElement } from 'react'
+import {
+  Activity,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  type ComponentProps,
+  type ReactElement,
+  type Ref,
+} from 'react'
 
 /** FlashList measures its cells after each render, so they need no View to watch their size. */
 function Cell({ ref, style, children }: ComponentProps<'div'>): ReactElement {
@@ -12,10 +20,19 @@ function Cell({ ref, style, children }: ComponentProps<'div'>): ReactElement {
 }
 
 /** On a hidden screen every row measures zero, and FlashList would draw them all. So it sleeps. */
-export function List<T>(props: FlashListProps<T>): ReactElement {
+export function List<T>(all: FlashListProps<T> & { ref?: Ref<FlashListRef<T>> }): ReactElement {
+  const { ref, ...props } = all
+  const list = useRef<FlashListRef<T>>(null)
+  const isFocused = useIsFocused()
+  useImperativeHandle(ref, () => list.current as FlashListRef<T>)
+  useEffect(() => {
+    // A scroll that ends on a hidden screen reports offset zero, so the true one is read again.
+    if (isFocused) list.current?.getScrollableNode()?.dispatchEvent(new Event('scroll'))
+  }, [isFocused])
+
   return (
-    <Activity mode={useIsFocused() ? 'visible' : 'hidden'}>
-      <FlashList CellRendererComponent={Cell} {...props} />
+    <Activity mode={isFocused ? 'visible' : 'hidden'}>
+      <FlashList ref={list} CellRendererComponent={Cell} {...props} />
     </Activity>
   )
 }

@@ -3,7 +3,7 @@ import { put } from '@/services/storage/table'
 import { ENTITLEMENT } from '@/services/storage/tables'
 import { save } from '@/stores/savedStore'
 
-export const wait = (ms = 1) => act(() => jest.advanceTimersByTimeAsync(ms))
+export const wait = (ms = 100) => act(() => jest.advanceTimersByTimeAsync(ms))
 
 /** Starts the whole app at a route, on whatever has been stored. */
 export async function open(url: string) {

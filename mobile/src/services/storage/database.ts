@@ -4,6 +4,8 @@ import { decodeJournal, encode, eraseRecords, JOURNAL_KEY, readRecords, tableKey
 import { mergeChanges, type Changes, type Table } from './table'
 
 const JOURNAL_LIMIT = 4096
+/** Long enough for the verdict to paint first. */
+const FOLD_DELAY_MS = 80
 
 /** `stale` means that another tab has written since the load: nothing was saved. */
 export type SaveOutcome = 'saved' | 'failed' | 'stale'
@@ -116,9 +118,9 @@ export class Database {
     return journal.length
   }
 
-  /** In a later task, so that a verdict paints first. A failed fold leaves the journal whole. */
+  /** A failed fold leaves the journal whole. */
   private foldSoon(): void {
-    setTimeout(() => this.inTurn(() => this.fold()).catch(() => undefined))
+    setTimeout(() => this.inTurn(() => this.fold()).catch(() => undefined), FOLD_DELAY_MS)
   }
 
   private async fold(): Promise<void> {

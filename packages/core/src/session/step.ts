@@ -33,10 +33,10 @@ export interface Step {
   countsAsFinished?: boolean
 }
 
-const withResult = (session: Session, id: string, result: Result): Session => ({
-  ...session,
-  results: { ...session.results, [id]: result },
-})
+const withResult = (session: Session, id: string, result: Result): Session =>
+  session.results[id] === result
+    ? session
+    : { ...session, results: { ...session.results, [id]: result } }
 
 const withNote = (session: Session, id: string, note: WordNote): Session => ({
   ...session,
