@@ -29,6 +29,9 @@ for (const spelling of new Set([...rivals, ...words.flatMap((w) => [w.term, ...w
   }
 }
 
+// A reader such as `head` may stop early.
+process.stdout.on('error', () => process.exit())
+
 for (const word of words) {
   const line = {
     ...word,
