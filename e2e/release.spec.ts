@@ -1,7 +1,7 @@
 import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
-import { gzipSync } from 'node:zlib'
+import { gzippedPageScriptBytes, pageScripts } from '../scripts/pageScripts'
 import { startServer } from '../server/tests/support'
 import { App } from './support/App'
 import { BUILDS } from './support/builds'
@@ -9,10 +9,6 @@ import { profile } from './support/seeds'
 import { expect, test } from './support/test'
 
 const { dir } = BUILDS.release
-const scripts = () =>
-  [...readFileSync(`${dir}/index.html`, 'utf8').matchAll(/<script src="(.*?)"/g)].map(
-    ([, src]) => src!,
-  )
 
 test('a default build sells nothing, and a test receipt on the device gives no Premium', async ({
   app,
@@ -36,13 +32,13 @@ test('a provider that is not configured shows no button', async ({ app }) => {
 
 test('Home needs only the scripts of the page, within 370 KB gzipped', async ({ app, context }) => {
   await context.route('**/*.js', (route) =>
-    scripts().some((src) => route.request().url().endsWith(src)) ? route.continue() : route.abort(),
+    pageScripts(dir).some((src) => route.request().url().endsWith(src))
+      ? route.continue()
+      : route.abort(),
   )
   await app.open(profile('en', 'de'))
   await expect(app.id('new-session')).toBeVisible()
-  expect(
-    scripts().reduce((sum, src) => sum + gzipSync(readFileSync(dir + src)).length, 0),
-  ).toBeLessThan(370_000)
+  expect(gzippedPageScriptBytes(dir)).toBeLessThan(370_000)
 
   await app.tap('new-session')
   await app.id('dead-end').waitFor()
@@ -56,7 +52,7 @@ test('hashed files are served compressed and for good, and the page is not', asy
   appUrl,
 }) => {
   const headersOf = async (path: string) => (await request.get(appUrl + path)).headers()
-  expect(await headersOf(scripts()[0]!)).toMatchObject({
+  expect(await headersOf(pageScripts(dir)[0]!)).toMatchObject({
     'content-encoding': 'br',
     'cache-control': expect.stringContaining('immutable'),
   })

@@ -67,7 +67,7 @@ export function connectField(write: (text: string) => void): () => void {
   }
 }
 
-export function replaceFieldText(text: string): void {
+function replaceFieldText(text: string): void {
   draftSaver.cancel()
   fieldText = text
   writeField?.(text)
@@ -101,6 +101,12 @@ const draftSaver = debounce(
 
 export function typeDraft(text: string): void {
   fieldText = text
+  draftSaver()
+}
+
+/** Changes the field's text outside any action, and saves it as if it had been typed. */
+export function rewriteDraft(text: string): void {
+  replaceFieldText(text)
   draftSaver()
 }
 

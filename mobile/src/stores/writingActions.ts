@@ -1,27 +1,16 @@
 import { currentWordId, type Word } from '@vocab/core'
-import {
-  createLexicon,
-  gradeAnswer,
-  markDifference,
-  type Grade,
-  type Lexicon,
-} from '@vocab/core/grading'
+import { createLexicon, gradeAnswer, markDifference, type Grade } from '@vocab/core/grading'
 import type { Pool } from '@vocab/words'
 import { tapForVerdict } from '@/services/haptics'
+import { oncePerPool } from './oncePerPool'
 import { finishedIn, showNextWord } from './practiceActions'
 import { isStrict } from './profileStore'
-import { act, latestView, readFieldText, replaceFieldText, show, typeDraft } from './sessionStore'
+import { act, latestView, readFieldText, rewriteDraft, show, typeDraft } from './sessionStore'
 
 /** Text this long can only be a paste gone wrong, and laying it out would freeze the screen. */
 export const MAX_FIELD_LENGTH = 2000
 
-const lexicons = new WeakMap<Pool, Lexicon>()
-
-function lexiconOf(pool: Pool): Lexicon {
-  const lexicon = lexicons.get(pool) ?? createLexicon(pool.lang, pool.words, pool.rivals)
-  lexicons.set(pool, lexicon)
-  return lexicon
-}
+const lexiconOf = oncePerPool(({ lang, words, rivals }) => createLexicon(lang, words, rivals))
 
 export const gradeInPool = (typed: string, word: Word, pool: Pool): Grade =>
   gradeAnswer(typed, word, { lexicon: lexiconOf(pool), strict: isStrict(word.lang) })
@@ -47,9 +36,7 @@ export function refuseLongText(): void {
 
 export function typeAnswer(text: string): void {
   if (text.length > MAX_FIELD_LENGTH) {
-    const before = readFieldText()
-    replaceFieldText(before)
-    typeDraft(before)
+    rewriteDraft(readFieldText())
     return refuseLongText()
   }
   if (readFieldText() === '') begunAfterId = latestView().finished?.wordId
@@ -73,10 +60,7 @@ export async function submitAnswer(typed: string, pool: Pool): Promise<unknown> 
   if (!isAccepted(grade)) {
     const previous = pool.byId.get(begunAfterId ?? '')
     const isExtraRepetition = previous && isAccepted(gradeInPool(typed, previous, pool))
-    if (isExtraRepetition) {
-      replaceFieldText('')
-      typeDraft('')
-    }
+    if (isExtraRepetition) rewriteDraft('')
     if (isExtraRepetition || finished) return showNextWord()
   }
   await act({ type: 'answer', typed, grade }, (step) => ({

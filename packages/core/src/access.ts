@@ -1,6 +1,6 @@
+import { DAY_MS } from './calendar'
 import type { Category, Level, Word } from './word'
 
-const DAY_MS = 24 * 60 * 60 * 1000
 const GRACE_MS = 7 * DAY_MS
 const FREE_LEVELS: readonly Level[] = ['A1', 'A2']
 

@@ -1,4 +1,4 @@
-const DAY_MS = 24 * 60 * 60 * 1000
+export const DAY_MS = 24 * 60 * 60 * 1000
 
 const utcDate = (time: number): string => new Date(time).toISOString().slice(0, 10)
 

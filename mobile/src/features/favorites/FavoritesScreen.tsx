@@ -1,12 +1,12 @@
 import { isUnlocked } from '@vocab/core'
 import { Redirect, router } from 'expo-router'
-import { useMemo, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { Button } from '@/components/Button'
 import { Page } from '@/components/Page'
 import { Placeholder } from '@/components/Placeholder'
 import { Box } from '@/components/primitives'
 import { useTranslator } from '@/i18n'
-import { setMark, useMarks } from '@/stores/marksStore'
+import { setMark, useMarkedWords } from '@/stores/marksStore'
 import { usePremium } from '@/stores/premiumStore'
 import { readSetupChoices } from '@/stores/profileStore'
 import { beginSession } from '@/stores/sessionStore'
@@ -18,8 +18,7 @@ import { WordList } from '@/widgets/WordList'
 function Favorites({ pool, profile }: PoolProps): ReactElement {
   const { t } = useTranslator()
   const premium = usePremium()
-  const marks = useMarks(pool.lang)
-  const favorites = useMemo(() => pool.words.filter(({ id }) => marks[id]?.favorite), [pool, marks])
+  const favorites = useMarkedWords(pool, 'favorite')
   const guard = useSessionGuard(async () => {
     const { modes, reps } = readSetupChoices()
     const wordIds = favorites.map(({ id }) => id)

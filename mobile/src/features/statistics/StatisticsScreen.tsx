@@ -1,11 +1,11 @@
-import { useMemo, type ReactElement } from 'react'
+import type { ReactElement } from 'react'
 import { Banner } from '@/components/Banner'
 import { Card, Section, Wrap } from '@/components/Card'
 import { Page } from '@/components/Page'
 import { Box } from '@/components/primitives'
 import { Stat } from '@/components/Stat'
 import { useTranslator } from '@/i18n'
-import { setMark, useMarks } from '@/stores/marksStore'
+import { setMark, useMarkedWords } from '@/stores/marksStore'
 import { useStreak } from '@/stores/progressStore'
 import { pairInWords } from '@/widgets/PairPicker'
 import { withPool, type PoolProps } from '@/widgets/withPool'
@@ -16,8 +16,7 @@ function Statistics({ pool, profile }: PoolProps): ReactElement {
   const translator = useTranslator()
   const { t, number } = translator
   const { current, best } = useStreak()
-  const marks = useMarks(pool.lang)
-  const known = useMemo(() => pool.words.filter(({ id }) => marks[id]?.known), [pool, marks])
+  const known = useMarkedWords(pool, 'known')
 
   return (
     <Page fixed inTabs testID="statistics">

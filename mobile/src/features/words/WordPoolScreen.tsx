@@ -123,4 +123,4 @@ function WordPool({ pool }: PoolProps): ReactElement {
   )
 }
 
-export const WordPoolScreen = withPool((props) => <WordPool key={props.pool.lang} {...props} />)
+export const WordPoolScreen = withPool(WordPool)

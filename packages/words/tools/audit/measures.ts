@@ -5,7 +5,7 @@ import { compile } from '../compile'
 import { LEVELS_BY_BAND } from '../exams'
 import { createListLookup, groupBy, readExamLists, readTable, withoutSuru } from '../reference'
 import { readCells, readConcepts, type Cell } from '../source'
-import { findUnknownTerms, readEdict } from './spelling'
+import { findUnknownTerms, foldHindi, readEdict } from './spelling'
 
 /** One entry for everything that could be checked: null where it agrees, or else the miss. */
 export type Findings = (string | null)[]
@@ -29,7 +29,7 @@ const spelling: Measure = (lang) => {
 const DICTIONARY_FOLDS: Partial<Record<LangCode, (text: string) => string>> = {
   ru: (text) => text.replaceAll('ё', 'е'),
   ar: (text) => withoutMarks(text).replace(/^ال/, ''),
-  hi: (text) => text.replaceAll('\u093C', '').replaceAll('\u0901', '\u0902'),
+  hi: foldHindi,
   zh: (text) => text.replace(/(?<=.)[的地]$/, ''),
   ja: withoutSuru,
 }

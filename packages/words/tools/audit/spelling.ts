@@ -29,7 +29,7 @@ export function readEdict(): Map<string, string[]> {
   return readings
 }
 
-const foldHindi = (text: string): string =>
+export const foldHindi = (text: string): string =>
   text.normalize('NFC').replaceAll('\u093C', '').replaceAll('\u0901', '\u0902')
 
 /** Tells whether a term is in the word list, for the languages that hunspell cannot check. */
