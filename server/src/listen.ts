@@ -1,7 +1,7 @@
 import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { isIPv6, type AddressInfo } from 'node:net'
-import { promisify } from 'node:util'
+import gracefulShutdown from 'http-graceful-shutdown'
 import { sweepExpiredRows } from './accounts/sweep'
 import { createApp } from './app'
 import { openDatabase } from './database/openDatabase'
@@ -11,12 +11,14 @@ import type { Settings } from './settings'
 
 export interface ListeningServer {
   url: string
-  /** Finishes the open requests first. */
+  /** Finishes the open requests first. A second call joins the first. */
   close(): Promise<void>
 }
 
 const SWEEP_INTERVAL_MS = 5 * 60_000
 const REQUEST_TIMEOUT_MS = 30_000
+// The app gives up on a call after this long, so nobody waits for a later reply.
+const STOP_TIMEOUT_MS = 15_000
 
 export async function listen(settings: Settings, now = Date.now): Promise<ListeningServer> {
   const logger = createLogger(settings.logLevel)
@@ -34,13 +36,19 @@ export async function listen(settings: Settings, now = Date.now): Promise<Listen
     )
   }, SWEEP_INTERVAL_MS)
 
+  // Node's own close waits for ever on a connection that has sent no request, as browsers leave.
+  const close = gracefulShutdown(server, {
+    signals: '',
+    timeout: STOP_TIMEOUT_MS,
+    onShutdown() {
+      clearInterval(sweeper)
+      return store.database.destroy()
+    },
+  })
+
   const { host = 'localhost' } = settings
   return {
     url: `http://${isIPv6(host) ? `[${host}]` : host}:${(server.address() as AddressInfo).port}`,
-    async close() {
-      clearInterval(sweeper)
-      await promisify(server.close).call(server)
-      await store.database.destroy()
-    },
+    close,
   }
 }

@@ -7,10 +7,8 @@ const DEFAULT_WEB_DIR = fileURLToPath(new URL('../../dist/web', import.meta.url)
 
 try {
   const server = await listen(readSettings(process.env, DEFAULT_WEB_DIR))
-  let closing: Promise<void> | undefined
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    // A terminal and a process runner may both pass the signal on.
-    process.on(signal, () => (closing ??= server.close().then(() => process.exit())))
+    process.on(signal, () => void server.close().then(() => process.exit()))
   }
   console.log(`Listening on ${server.url}`)
 } catch (error) {
