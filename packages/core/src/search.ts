@@ -7,7 +7,8 @@ const PLAIN_LETTERS: Record<string, string> = {
 }
 // Accents, hamza and nukta. Hindi vowel signs and dakuten stay, since they make another syllable.
 const ACCENTS = /[\u0300-\u036F\u0653-\u0655\u093C]/g
-const GAPS = /[\s'\-.,!?¿¡。、؟।]/g
+// The visarga goes with the colon, which is often typed for it.
+const GAPS = /\u0903|[\s'\-.,:!?¿¡。、؟।|]/g
 
 const searchKey = (text: string): string =>
   toHiragana(cleanTyping(text).toLowerCase())

@@ -1,9 +1,18 @@
 const DIGIT_ZEROS = [0x0660, 0x06f0, 0x0966, 0xff10]
 const OTHER_DIGITS = /[\u0660-\u0669\u06F0-\u06F9\u0966-\u096F\uFF10-\uFF19]/g
 const INVISIBLE = /[\uFE00-\uFE0F]|\p{Cf}/gu
-// NFKC is applied to these ranges alone: on a whole string it would join loose Hangul jamo.
-const WIDTH_AND_PRESENTATION_FORMS = /[\uFB00-\uFB06\uFB50-\uFDFF\uFE70-\uFEFC\uFF01-\uFF9F]+/g
+// The micro sign, presentation forms and other widths. NFKC is applied to these alone: on a whole
+// string it would join loose Hangul jamo.
+const COMPATIBILITY_FORMS = /[\u00B5\uFB00-\uFB06\uFB50-\uFDFF\uFE70-\uFEFC\uFF01-\uFF9F]+/g
 const ARABIC_VOWELS_AND_TATWEEL = /\u0640|[\u064B-\u0652\u0656-\u065F\u0670]/g
+
+// Typewriter layouts build these Devanagari vowels from parts. They look whole, and NFC leaves them.
+// prettier-ignore
+const VOWELS_BY_PARTS: Record<string, string> = {
+  '\u093E\u0947': '\u094B', '\u093E\u0948': '\u094C', '\u093E\u0945': '\u0949',
+  'अ\u093E': 'आ', 'अ\u094B': 'ओ', 'अ\u094C': 'औ', 'अ\u0949': 'ऑ', 'ए\u0947': 'ऐ',
+}
+const joinVowel = (parts: string): string => VOWELS_BY_PARTS[parts] ?? parts
 
 function asciiDigit(digit: string): string {
   const code = digit.charCodeAt(0)
@@ -15,9 +24,11 @@ export const cleanTyping = (text: string): string =>
   text
     .normalize('NFC')
     .replace(INVISIBLE, '')
-    .replace(WIDTH_AND_PRESENTATION_FORMS, (run) => run.normalize('NFKC'))
+    .replace(COMPATIBILITY_FORMS, (run) => run.normalize('NFKC'))
     .replace(OTHER_DIGITS, asciiDigit)
     .replace(ARABIC_VOWELS_AND_TATWEEL, '')
+    .replace(/\u093E[\u0945-\u0948]/g, joinVowel)
+    .replace(/[अए][\u093E-\u094C]/g, joinVowel)
     .replace(/ک/g, 'ك')
     .replace(/ی/g, 'ي')
     .replace(/[‘’‛ʼ´`′]/g, "'")

@@ -39,6 +39,9 @@ test.each<[LangCode, string, Partial<Word>, string, string]>([
   ['tr', 'ışık', {}, 'IŞIK', 'exact exact'],
   ['tr', 'ilkbahar', {}, 'ILKBAHAR', 'lenient capital_i'],
   ['tr', 'tatil', {}, 'tatıl', 'wrong distinct_letter'],
+  ['de', 'Insel', {}, 'İnsel', 'exact exact'],
+  ['fr', 'île', {}, 'İle', 'lenient accent_omitted'],
+  ['en', 'milk', {}, 'mılk', 'wrong accent'],
   ['de', 'Straße', {}, 'STRAẞE', 'exact exact'],
   ['de', 'Tür', { articles: ['die'] }, '„die Tuer“', 'lenient digraph'],
   ['de', 'Hund', {}, 'Hnud', 'wrong swapped'],
@@ -60,12 +63,26 @@ test.each<[LangCode, string, Partial<Word>, string, string]>([
   ['el', 'σπίτι', { articles: ['το', 'ένα'] }, 'ΕΝΑ ΣΠΙΤΙ', 'lenient accent_omitted'],
   ['el', 'πρωτεΐνη', {}, 'πρωτεϊνη', 'lenient accent_omitted'],
   ['el', 'τι', {}, 'τι\u037E', 'exact exact'],
+  ['el', 'μήλο', {}, '\u00B5ήλο', 'exact exact'],
+  ['el', 'τσάι', {}, 'ΤΣΑΪ', 'exact exact'],
+  ['el', 'τσάι', {}, 'τσαϊ', 'wrong accent'],
+  ['el', 'και', {}, 'ΚΑΪ', 'wrong accent'],
   ['ru', 'дом', {}, 'дoм', 'retry mixed_script'],
   ['ru', 'ёлка', {}, 'ё\u0301лка', 'exact exact'],
   ['ar', 'قلم', { articles: ['ال'] }, 'ال قلم', 'wrong extra_letter'],
   ['ar', 'بيت', {}, 'بیـــت', 'exact exact'],
   ['ar', 'بيت', {}, 'بىت', 'wrong distinct_letter'],
   ['hi', 'हंस', {}, 'हँस', 'wrong vowel_sign'],
+  ['hi', 'घर', {}, 'घर |', 'exact exact'],
+  ['hi', 'घर', {}, 'घर:', 'exact exact'],
+  ['hi', 'दुःख', {}, 'दु:ख', 'exact exact'],
+  ['hi', 'शब्दशः', {}, 'शब्दश:', 'exact exact'],
+  ['hi', 'शब्दशः', {}, 'शब्दश', 'wrong vowel_sign'],
+  ['hi', 'आम', {}, 'अ\u093Eम', 'exact exact'],
+  ['hi', 'और', {}, 'अ\u093E\u0948र', 'exact exact'],
+  ['hi', 'दो', {}, 'द\u093E\u0947', 'exact exact'],
+  ['hi', 'ऐसा', {}, 'ए\u0947सा', 'exact exact'],
+  ['hi', 'दो', {}, 'द\u093E\u0948', 'wrong vowel_sign'],
   ['ko', '가', {}, 'ㄱㅏ', 'wrong different'],
   ['ko', '학교', {}, '학 교', 'lenient spacing'],
   ['ja', '切手', read('きって'), 'きつて', 'wrong small_kana'],
@@ -78,6 +95,9 @@ test.each<[LangCode, string, Partial<Word>, string, string]>([
   ['zh', '一点儿', read('yì diǎnr'), 'yi4dian3r', 'lenient reading'],
   ['zh', '一点儿', read('yìdiǎnr'), 'yi dianr3', 'lenient reading'],
   ['zh', '西安', read("xī'ān"), 'xi1an1', 'lenient reading'],
+  ['zh', '你', read('nǐ'), 'Nİ', 'lenient reading'],
+  ['zh', '你', read('nǐ'), 'n\u012D', 'lenient reading'],
+  ['zh', '妈', read('mā'), 'm\u0103', 'wrong tone'],
   ['zh', '妈妈', read('mā ma'), 'MA1 MA0', 'lenient reading'],
   ['zh', '妈妈', read('mā ma'), 'ma1ma1', 'wrong tone'],
   ['zh', '好', read('hǎo'), 'ハオ', 'retry script'],
@@ -203,6 +223,12 @@ describe('for any case', () => {
         expect(gradeCase({ ...row, typed: before + row.typed + after }).verdict).toBe(row.verdict)
       }),
     )
+  })
+  test("a Turkish keyboard's capital of i changes no verdict, in any language", () => {
+    for (const row of CASES) {
+      const typed = row.typed!.normalize('NFC').replaceAll('i', 'İ')
+      expect([typed, gradeCase({ ...row, typed }).verdict]).toEqual([typed, row.verdict])
+    }
   })
   test('the marked segments put together are the two texts', () => {
     fc.assert(

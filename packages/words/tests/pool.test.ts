@@ -56,6 +56,17 @@ describe.each(LANGUAGES)('%s', (lang) => {
     ).toEqual([])
     expect(failing((word) => [...word.readings], ['exact', 'lenient'])).toEqual([])
   })
+  test('every term passes in capitals, also from a Turkish keyboard, unless they spell a rival', () => {
+    const refused = pool.words.flatMap((word) =>
+      [lang, 'tr']
+        .map((locale) => word.term.toLocaleUpperCase(locale))
+        .filter((typed) => {
+          const { verdict, reason } = gradeAnswer(typed, word, context)
+          return verdict !== 'exact' && verdict !== 'lenient' && reason !== 'rival'
+        }),
+    )
+    expect(refused).toEqual([])
+  })
   test('no synonym, and no word with the same prompt, is marked wrong', () => {
     const alternatives = (word: (typeof pool.words)[0]) => [
       ...word.synonyms,

@@ -5,7 +5,7 @@ import { describeMiss } from './fault'
 import { RULES, WITHOUT_RIVALS } from './languageRules'
 import type { Lexicon, LexiconWord } from './lexicon'
 import { matchSpelling, withAndWithoutArticle, type Match } from './match'
-import { prepare, prepareKeepingCapitalI } from './prepare'
+import { prepare, PREPARE_OTHERWISE } from './prepare'
 import type { Grade, Miss, RetryReason } from './verdict'
 
 export interface GradingContext {
@@ -18,8 +18,8 @@ const LATIN_LETTER = /\p{Script=Latin}/u
 
 function matchTyping(input: string, word: Spelling): Match | null {
   const match = matchSpelling(prepare(input, word.lang), word)
-  if (match || word.lang !== 'tr') return match
-  return matchSpelling(prepareKeepingCapitalI(input), word)
+  const prepareOtherwise = PREPARE_OTHERWISE[word.lang]
+  return match || !prepareOtherwise ? match : matchSpelling(prepareOtherwise(input), word)
 }
 
 function isSynonym(input: string, word: LexiconWord, lexicon: Lexicon): boolean {

@@ -9,14 +9,27 @@ const OUTER_PUNCTUATION = new RegExp(
 
 const FOLDS: Partial<Record<LangCode, (text: string) => string>> = {
   // Hermes has no locale-aware lower case to rely on.
-  tr: (text) => text.replace(/İ|i\u0307/g, 'i').replace(/I/g, 'ı'),
+  tr: (text) => text.replace(/I/g, 'ı'),
   ru: (text) => text.normalize('NFD').replace(/[\u0300\u0301]/g, ''),
-  // Before punctuation goes, since the colon of lu: is part of the syllable.
-  zh: (text) => text.replace(/([ln])u:/gi, '$1ü').replace(/ɑ/g, 'a'),
+  // The bar stands for the danda on keyboards that lack it.
+  hi: (text) => text.replace(/\|/g, '।'),
+  zh: (text) =>
+    text
+      // Before punctuation goes, since the colon of lu: is part of the syllable.
+      .replace(/([ln])u:/gi, '$1ü')
+      .replace(/ɑ/g, 'a')
+      // A breve is taken for the third tone's caron, which it resembles.
+      .normalize('NFD')
+      .replace(/\u0306/g, '\u030C'),
 }
 
 const lowerCase = (text: string, lang: LangCode): string =>
-  (FOLDS[lang]?.(text) ?? text).toLowerCase().replace(/ς/g, 'σ').normalize('NFC')
+  (FOLDS[lang]?.(text) ?? text)
+    .toLowerCase()
+    // Shift and i give İ on a Turkish keyboard, whatever the language being written.
+    .replace(/i\u0307/g, 'i')
+    .replace(/ς/g, 'σ')
+    .normalize('NFC')
 
 /** A piece of text with every difference removed that never counts, but its ends kept. */
 export const fold = (text: string, lang: LangCode): string => lowerCase(cleanTyping(text), lang)
@@ -25,8 +38,15 @@ export const fold = (text: string, lang: LangCode): string => lowerCase(cleanTyp
 export const prepare = (text: string, lang: LangCode): string =>
   fold(text, lang).replace(OUTER_PUNCTUATION, '')
 
-/** As `prepare`, but a capital I stays: from a non-Turkish keyboard it may mean i or ı. */
-export const prepareKeepingCapitalI = (text: string): string =>
-  cleanTyping(text)
-    .replace(/[^I]+/g, (run) => lowerCase(run, 'tr'))
-    .replace(OUTER_PUNCTUATION, '')
+/** As `prepare`, for text that can be read a second way. Tried when the first fits nothing. */
+export const PREPARE_OTHERWISE: Partial<Record<LangCode, (text: string) => string>> = {
+  // A capital I stays: from a non-Turkish keyboard it may mean i or ı.
+  tr: (text) =>
+    cleanTyping(text)
+      .replace(/[^I]+/g, (run) => lowerCase(run, 'tr'))
+      .replace(OUTER_PUNCTUATION, ''),
+  // Capitals carry no tonos, and mark the next vowel instead: τσάι is ΤΣΑΪ.
+  el: (text) => prepare(text.normalize('NFD').replace(/([ΑΕΟΥ])([ΙΥ])\u0308/g, '$1\u0301$2'), 'el'),
+  // A colon is often typed for the visarga, which looks the same.
+  hi: (text) => prepare(cleanTyping(text).replace(/:/g, '\u0903'), 'hi'),
+}
