@@ -2,7 +2,8 @@ import { isSamePair, type LanguagePair } from '@vocab/core'
 import { loadPool, type Pool } from '@vocab/words'
 import { create } from 'zustand'
 import { readProfile, useProfile } from './profileStore'
-import { keepOnlyWords, latestView } from './sessionStore'
+import { keepOnlyWords } from './sessionActions'
+import { latestView } from './sessionStore'
 
 const usePoolState = create<{ pool: Pool | null; failed: boolean }>(() => ({
   pool: null,

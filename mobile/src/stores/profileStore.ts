@@ -10,7 +10,7 @@ import {
   type SetupChoices,
 } from '@/services/storage/tables'
 import { readEntry, save, useEntry } from './savedStore'
-import { discardSessionUnlessFor } from './sessionStore'
+import { discardSessionUnlessFor } from './sessionActions'
 
 export type { Profile, SetupChoices }
 

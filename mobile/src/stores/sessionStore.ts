@@ -1,13 +1,8 @@
 import {
   currentWordId,
-  isSamePair,
-  keepWords,
-  startSession,
   stepSession,
-  type LanguagePair,
   type Session,
   type SessionAction,
-  type SessionRequest,
   type SessionSnapshot,
   type Step,
 } from '@vocab/core'
@@ -15,9 +10,9 @@ import type { Grade } from '@vocab/core/grading'
 import debounce from 'lodash.debounce'
 import { create } from 'zustand'
 import { now } from '@/services/clock'
-import { randomId } from '@/services/randomId'
 import { put, type Changes } from '@/services/storage/table'
 import { SNAPSHOT } from '@/services/storage/tables'
+import { noteFieldText, readFieldText, writeFieldText } from './fieldText'
 import { progressChanges } from './progressStore'
 import { onEveryLoad, readEntry, save, useSaved } from './savedStore'
 import { readSession, wholeSessionChanges, wordChanges } from './sessionRecords'
@@ -52,30 +47,18 @@ export const useSession = create<SessionView>(() => ({ session: null, ...NOTHING
 /** Actions build on this, so that a fast typist never waits for storage. */
 let latest = useSession.getState()
 let shown: Promise<unknown> = Promise.resolve()
-/** The answer field's text. It is kept out of React, so that a key press renders nothing. */
-let fieldText = ''
-let writeField: ((text: string) => void) | null = null
 
 export const latestView = (): SessionView => latest
-export const readFieldText = (): string => fieldText
-
-/** Lets the store rewrite the answer field when an action changes the draft. */
-export function connectField(write: (text: string) => void): () => void {
-  writeField = write
-  return () => {
-    if (writeField === write) writeField = null
-  }
-}
 
 function replaceFieldText(text: string): void {
   draftSaver.cancel()
-  fieldText = text
-  writeField?.(text)
+  writeFieldText(text)
 }
 
 /** The session with what has been typed since its last save. */
 export const sessionWithDraft = (): Session | null =>
-  latest.session && stepSession(latest.session, { type: 'draft', text: fieldText }, now()).session
+  latest.session &&
+  stepSession(latest.session, { type: 'draft', text: readFieldText() }, now()).session
 
 /** Takes the change at once, and shows it when it and all earlier ones are saved. */
 export function show(change: Partial<SessionView>, saving?: Promise<void>): Promise<unknown> {
@@ -100,7 +83,7 @@ const draftSaver = debounce(
 )
 
 export function typeDraft(text: string): void {
-  fieldText = text
+  noteFieldText(text)
   draftSaver()
 }
 
@@ -146,30 +129,6 @@ export function replaceSession(
   replaceFieldText(session?.draft ?? '')
   const saving = save([...wholeSessionChanges(session), put(SNAPSHOT, snapshot), ...alsoSave])
   return show({ ...NOTHING_TO_SHOW, session, snapshot }, saving)
-}
-
-export const beginSession = (
-  pair: LanguagePair,
-  request: Pick<SessionRequest, 'wordIds' | 'modes' | 'reps'>,
-): Promise<unknown> => replaceSession(startSession({ ...pair, ...request, id: randomId() }, now()))
-
-export async function keepOnlyWords(keep: (wordId: string) => boolean): Promise<void> {
-  const before = latest.session
-  if (!before || before.plannedIds.every(keep)) return
-  const step = keepWords({ ...before, draft: sessionWithDraft()?.draft ?? '' }, keep)
-  if (step.session.plannedIds.length === 0) await replaceSession(null)
-  // Losing every word that was left is no achievement unless some were done.
-  else await replaceSession(step.session, null, step.session.index > 0 ? progressChanges(step) : [])
-}
-
-export async function discardSessionUnlessFor(
-  pair: LanguagePair,
-  alsoSave: Changes[],
-): Promise<void> {
-  const { session } = latest
-  await (session && !isSamePair(session, pair)
-    ? replaceSession(null, null, alsoSave)
-    : save(alsoSave))
 }
 
 export const useHasOpenSession = (): boolean =>

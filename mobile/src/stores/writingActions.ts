@@ -2,10 +2,11 @@ import { currentWordId, type Word } from '@vocab/core'
 import { createLexicon, gradeAnswer, markDifference, type Grade } from '@vocab/core/grading'
 import type { Pool } from '@vocab/words'
 import { tapForVerdict } from '@/services/haptics'
+import { readFieldText } from './fieldText'
 import { oncePerPool } from './oncePerPool'
 import { finishedIn, showNextWord } from './practiceActions'
 import { isStrict } from './profileStore'
-import { act, latestView, readFieldText, rewriteDraft, show, typeDraft } from './sessionStore'
+import { act, latestView, rewriteDraft, show, typeDraft } from './sessionStore'
 
 /** Text this long can only be a paste gone wrong, and laying it out would freeze the screen. */
 export const MAX_FIELD_LENGTH = 2000

@@ -2,7 +2,8 @@ import { currentWordId, type Mode } from '@vocab/core'
 import { loadPool, type Pool } from '@vocab/words'
 import { chooseLanguages } from '@/stores/profileStore'
 import { openStorage } from '@/stores/savedStore'
-import { beginSession, latestView } from '@/stores/sessionStore'
+import { beginSession } from '@/stores/sessionActions'
+import { latestView } from '@/stores/sessionStore'
 
 export const PAIR = { nativeLang: 'en', targetLang: 'de' } as const
 

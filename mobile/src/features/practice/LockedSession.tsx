@@ -4,7 +4,7 @@ import { Page } from '@/components/Page'
 import { Placeholder } from '@/components/Placeholder'
 import { useTranslator } from '@/i18n'
 import { usePremiumStatus } from '@/stores/premiumStore'
-import { keepOnlyWords } from '@/stores/sessionStore'
+import { keepOnlyWords } from '@/stores/sessionActions'
 import { BackHeader } from '@/widgets/BackHeader'
 import { openPaywall } from '@/widgets/leave'
 

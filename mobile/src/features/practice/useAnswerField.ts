@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react'
 import type { TextInput } from 'react-native'
 import { now } from '@/services/clock'
-import { readFieldText } from '@/stores/sessionStore'
+import { readFieldText } from '@/stores/fieldText'
 import { typeAnswer } from '@/stores/writingActions'
 import type { AnswerField, Caret } from './answerField'
 

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useRef } from 'react'
 import type { TextInput } from 'react-native'
-import { readFieldText } from '@/stores/sessionStore'
+import { readFieldText } from '@/stores/fieldText'
 import { MAX_FIELD_LENGTH, refuseLongText, typeAnswer } from '@/stores/writingActions'
 import type { AnswerField } from './answerField'
 
