@@ -5,7 +5,7 @@ import { describeMiss } from './fault'
 import { RULES, WITHOUT_RIVALS } from './languageRules'
 import type { Lexicon, LexiconWord } from './lexicon'
 import { matchSpelling, withAndWithoutArticle, type Match } from './match'
-import { prepare, PREPARE_OTHERWISE } from './prepare'
+import { prepare, prepareEachWay } from './prepare'
 import type { Grade, Miss, RetryReason } from './verdict'
 
 export interface GradingContext {
@@ -16,19 +16,21 @@ export interface GradingContext {
 const SCRIPT_LETTER = /(?![\p{Script=Common}\p{Script=Inherited}])\p{L}/gu
 const LATIN_LETTER = /\p{Script=Latin}/u
 
-function matchTyping(input: string, word: Spelling): Match | null {
-  const match = matchSpelling(prepare(input, word.lang), word)
-  const prepareOtherwise = PREPARE_OTHERWISE[word.lang]
-  return match || !prepareOtherwise ? match : matchSpelling(prepareOtherwise(input), word)
+function firstMatch(ways: string[], word: Spelling): Match | null {
+  for (const typed of ways) {
+    const match = matchSpelling(typed, word)
+    if (match) return match
+  }
+  return null
 }
 
-function isSynonym(input: string, word: LexiconWord, lexicon: Lexicon): boolean {
+function isSynonym(ways: string[], word: LexiconWord, lexicon: Lexicon): boolean {
   const { lang } = word
   const listed = word.synonyms.map(
     (term) => lexicon.find(prepare(term, lang)) ?? { ...word, term, accepted: [], readings: [] },
   )
   return [...listed, ...lexicon.sharingPromptWith(word)].some((synonym) =>
-    matchTyping(input, { ...synonym, articles: RULES[lang].articles }),
+    firstMatch(ways, { ...synonym, articles: RULES[lang].articles }),
   )
 }
 
@@ -76,10 +78,11 @@ function mixUp(miss: Miss, other: LexiconWord | undefined): Miss {
 export function gradeAnswer(input: string, word: LexiconWord, context: GradingContext): Grade {
   const { lexicon, strict } = context
   if (isTooLong(input)) return { verdict: 'retry', reason: 'too_long' }
-  const typed = prepare(input, word.lang)
+  const ways = prepareEachWay(input, word.lang)
+  const [typed] = ways
   if (typed === '') return { verdict: 'retry', reason: 'empty' }
 
-  const match = matchTyping(input, word)
+  const match = firstMatch(ways, word)
   if (match) {
     const [leniency] = match.leniencies
     if (leniency === undefined) return { verdict: 'exact', reason: 'exact' }
@@ -89,7 +92,7 @@ export function gradeAnswer(input: string, word: LexiconWord, context: GradingCo
     return { verdict: 'lenient', reason: leniency, expected: match.form }
   }
 
-  if (isSynonym(input, word, lexicon)) {
+  if (isSynonym(ways, word, lexicon)) {
     const [hint] = splitGraphemes(word.term.replace(/^[¿¡]/, ''))
     return { verdict: 'retry', reason: 'synonym', hint }
   }

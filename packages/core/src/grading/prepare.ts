@@ -38,8 +38,8 @@ export const fold = (text: string, lang: LangCode): string => lowerCase(cleanTyp
 export const prepare = (text: string, lang: LangCode): string =>
   fold(text, lang).replace(OUTER_PUNCTUATION, '')
 
-/** As `prepare`, for text that can be read a second way. Tried when the first fits nothing. */
-export const PREPARE_OTHERWISE: Partial<Record<LangCode, (text: string) => string>> = {
+/** As `prepare`, for text that can be read a second way. */
+const PREPARE_OTHERWISE: Partial<Record<LangCode, (text: string) => string>> = {
   // A capital I stays: from a non-Turkish keyboard it may mean i or ı.
   tr: (text) =>
     cleanTyping(text)
@@ -49,4 +49,11 @@ export const PREPARE_OTHERWISE: Partial<Record<LangCode, (text: string) => strin
   el: (text) => prepare(text.normalize('NFD').replace(/([ΑΕΟΥ])([ΙΥ])\u0308/g, '$1\u0301$2'), 'el'),
   // A colon is often typed for the visarga, which looks the same.
   hi: (text) => prepare(cleanTyping(text).replace(/:/g, '\u0903'), 'hi'),
+}
+
+/** Each way to read typed text, in the order to try them. Most text has one. */
+export function prepareEachWay(text: string, lang: LangCode): [string, ...string[]] {
+  const first = prepare(text, lang)
+  const second = PREPARE_OTHERWISE[lang]?.(text) ?? first
+  return second === first ? [first] : [first, second]
 }
