@@ -45,9 +45,9 @@ interface MarkedSpellingProps {
 
 export function MarkedSpelling(props: MarkedSpellingProps): ReactElement {
   const { word, typed, expected, isMiss, kind } = props
-  const difference = markDifference(typed, expected, word.lang)
   // Split Arabic would lose its joins on Android, and marking every letter would say nothing.
-  const isMarked = word.lang !== 'ar' && difference.typed.some(({ differs }) => !differs)
+  const difference = word.lang === 'ar' ? null : markDifference(typed, expected, word.lang)
+  const isMarked = difference !== null && difference.typed.some(({ differs }) => !differs)
   return (
     <>
       {isMiss && (
