@@ -3,11 +3,8 @@ import { createApiClient } from '@vocab/api/client'
 import { apiUrl } from './appSettings'
 import { tokenVault } from './tokenVault'
 
-export function backend(): Api {
-  const baseUrl = apiUrl()
-  if (baseUrl === null) throw new ApiError('no_server')
-  return createApiClient({ baseUrl, getToken: tokenVault.read, allowPlainHttp: __DEV__ })
-}
+export const backend = (): Api =>
+  createApiClient({ baseUrl: apiUrl() ?? '', getToken: tokenVault.read, allowPlainHttp: __DEV__ })
 
 export type Failure = FailureReason | 'device'
 
