@@ -1,4 +1,4 @@
-import { daysBetween } from './calendar'
+import { addDays, daysBetween } from './calendar'
 
 export const WORDS_FOR_AN_ACTIVITY = 10
 /** Time zones span 26 hours, so a journey can set the date back by two days at most. */
@@ -30,13 +30,35 @@ export function addToLog(
   return { activities, wordsAnswered, sessionsFinished }
 }
 
-/** The streak once `today` has an activity. */
-export function extendStreak(streak: Streak, today: string): Streak {
-  const gap = streak.lastActiveDate === null ? Infinity : daysBetween(streak.lastActiveDate, today)
+export type LogLookup = (date: string) => ActivityLog | undefined
+
+/** The unbroken run of active days in the log that ends on this date. */
+function runEndingOn(date: string, logOn: LogLookup): number {
+  let days = 0
+  while (logOn(addDays(date, -days))?.activities) days += 1
+  return days
+}
+
+const daysSinceActive = ({ lastActiveDate }: Streak, today: string): number =>
+  lastActiveDate === null ? Infinity : daysBetween(lastActiveDate, today)
+
+/** The streak once `today` has an activity, which the log need not hold yet. */
+export function extendStreak(streak: Streak, today: string, logOn: LogLookup): Streak {
+  const gap = daysSinceActive(streak, today)
   if (gap <= 0 && gap >= -MAX_DAYS_BACK_BY_TRAVEL) return streak
-  const current = gap === 1 ? streak.current + 1 : 1
+  const current = 1 + Math.max(gap === 1 ? streak.current : 0, runEndingOn(addDays(today, -1), logOn))
   return { current, best: Math.max(streak.best, current), lastActiveDate: today }
 }
 
-export const shownStreak = ({ current, lastActiveDate }: Streak, today: string): number =>
-  lastActiveDate !== null && daysBetween(lastActiveDate, today) <= 1 ? current : 0
+/** The log gives back what a wrong clock or a damaged record took. */
+export function streakOn(
+  today: string,
+  streak: Streak,
+  logOn: LogLookup,
+): Pick<Streak, 'current' | 'best'> {
+  const gap = daysSinceActive(streak, today)
+  const isAlive = gap <= 1 && gap >= -MAX_DAYS_BACK_BY_TRAVEL
+  const run = runEndingOn(today, logOn) || runEndingOn(addDays(today, -1), logOn)
+  const current = Math.max(isAlive ? streak.current : 0, run)
+  return { current, best: Math.max(streak.best, current) }
+}

@@ -1,15 +1,9 @@
 import { isUnlocked } from '../access'
 import { promptKey, type Level, type Word, type WordMark } from '../word'
-import { isMissed, type Result } from './session'
 
 export interface WordFilter {
   levels: readonly Level[]
   categoryIds: readonly string[]
-}
-
-export interface LastPractice {
-  result: Result
-  date: string
 }
 
 /** OR within each group and AND between them. An empty group does not filter. */
@@ -21,7 +15,7 @@ export const matchesFilter = (word: Word, { levels, categoryIds }: WordFilter): 
 export function availableWords(
   words: readonly Word[],
   choices: WordFilter & { includeKnown: boolean },
-  learner: { marks: Record<string, WordMark>; premium: boolean },
+  learner: { marks: Readonly<Record<string, WordMark>>; premium: boolean },
 ): Word[] {
   return words.filter(
     (word) =>
@@ -43,24 +37,4 @@ export function createClashCheck(): (word: Word) => boolean {
     terms.add(term)
     return false
   }
-}
-
-/** Missed words for up to half, then unseen ones in teaching order, then the longest unpractised. */
-export function chooseWords(
-  words: readonly Word[],
-  count: number,
-  history: Record<string, LastPractice>,
-): Word[] {
-  const lastDate = (word: Word): string => history[word.id]?.date ?? ''
-  const byAge = [...words].sort(
-    (a, b) => Number(lastDate(a) > lastDate(b)) - Number(lastDate(a) < lastDate(b)),
-  )
-  const missed = byAge.filter((word) => isMissed(history[word.id]?.result))
-  const ranked = new Set([...missed.slice(0, Math.floor(count / 2)), ...byAge])
-
-  const clashes = createClashCheck()
-  const apart: Word[] = []
-  const clashing: Word[] = []
-  for (const word of ranked) (clashes(word) ? clashing : apart).push(word)
-  return [...apart, ...clashing].slice(0, count)
 }

@@ -1,16 +1,22 @@
-import { currentWordId, FRESH_WORD, orderOf, type Session, type SessionRecords } from './session'
-import { settle, type Step } from './step'
+import {
+  askedWordId,
+  completeIfNothingLeft,
+  FRESH_WORD,
+  orderOf,
+  type Session,
+  type SessionRecords,
+} from './session'
 
-const UNDO_WINDOW_MS = 10_000
+export const UNDO_WINDOW_MS = 10_000
 
 export interface SessionSnapshot {
   session: Session
   expiresAt: string
 }
 
-/** How long the snapshot can still be restored. A clock set back does not lengthen the window. */
-export function undoTimeLeft(snapshot: SessionSnapshot | null, now: Date): number {
-  const left = snapshot ? Date.parse(snapshot.expiresAt) - now.getTime() : 0
+/** How long something can still be undone. A clock set back does not lengthen the window. */
+export function undoTimeLeft(offer: { expiresAt: string } | null, now: Date): number {
+  const left = offer ? Date.parse(offer.expiresAt) - now.getTime() : 0
   return left > 0 && left <= UNDO_WINDOW_MS ? left : 0
 }
 
@@ -20,10 +26,11 @@ export function resetSession(
   earlier: SessionSnapshot | null,
   now: Date,
 ): { session: Session; snapshot: SessionSnapshot } {
-  const known = Object.entries(session.results).filter(([, result]) => result === 'known')
+  const onlyKnown = <T>(byWord: Record<string, T>): Record<string, T> =>
+    Object.fromEntries(Object.entries(byWord).filter(([id]) => session.results[id] === 'known'))
   const records: SessionRecords = {
-    results: Object.fromEntries(known),
-    notes: {},
+    results: onlyKnown(session.results),
+    notes: onlyKnown(session.notes),
     counted: session.counted,
   }
   return {
@@ -33,6 +40,7 @@ export function resetSession(
       ...FRESH_WORD,
       wordIds: orderOf(session.plannedIds, records),
       index: 0,
+      secondLooks: [],
       status: 'active',
       updatedAt: now.toISOString(),
     },
@@ -43,24 +51,32 @@ export function resetSession(
   }
 }
 
-/** Goes back to an earlier state of a session. What has counted for the day stays counted. */
+/** Goes back to the state before a Reset. What has counted for the day stays counted. */
 export const restoreSession = (earlier: Session, present: Session): Session => ({
   ...earlier,
   counted: present.counted,
   finishCounted: present.finishCounted,
 })
 
-/** Takes out words that the pool no longer has, or that have become locked. */
-export function keepWords(session: Session, keep: (wordId: string) => boolean): Step {
-  if (session.plannedIds.every(keep)) return { session }
-  const current = currentWordId(session)
-  return settle({
-    session: {
-      ...session,
-      ...(current !== undefined && keep(current) ? {} : FRESH_WORD),
-      plannedIds: session.plannedIds.filter(keep),
-      wordIds: session.wordIds.filter(keep),
-      index: session.wordIds.slice(0, session.index).filter(keep).length,
-    },
-  })
+/**
+ * Takes words out of what is still to be asked. With nothing left, the session is over without
+ * having been finished, and with nothing done either, there is no session.
+ */
+export function dropPendingWords(
+  session: Session,
+  isDropped: (wordId: string) => boolean,
+): Session | null {
+  const dropped = new Set(session.wordIds.slice(session.index).filter(isDropped))
+  const secondLooks = session.secondLooks.filter(({ wordId }) => !isDropped(wordId))
+  if (dropped.size === 0 && secondLooks.length === session.secondLooks.length) return session
+  const stays = (id: string): boolean => !dropped.has(id)
+  const rest = {
+    ...session,
+    secondLooks,
+    plannedIds: session.plannedIds.filter(stays),
+    wordIds: session.wordIds.filter(stays),
+  }
+  if (rest.plannedIds.length === 0) return null
+  const isSameWord = askedWordId(rest) === askedWordId(session)
+  return completeIfNothingLeft(isSameWord ? rest : { ...rest, ...FRESH_WORD })
 }

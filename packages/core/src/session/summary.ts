@@ -1,16 +1,25 @@
 import { isMissed, type Result, type Session } from './session'
 
 export interface Summary {
+  /** `known` counts only the words that were not known before. */
   counts: Record<Result | 'lenient', number>
   missedIds: string[]
+  forgivenIds: string[]
+  /** The words that were met for the first time. */
+  newIds: string[]
 }
 
-export function summarize({ plannedIds, results, notes }: Session): Summary {
-  const counts = { correct: 0, wrong: 0, skipped: 0, revealed: 0, known: 0, lenient: 0 }
+export function summarize({ plannedIds, newIds, results, notes }: Session): Summary {
+  const forgivenIds = plannedIds.filter((id) => notes[id]?.lenient)
+  const counts = { correct: 0, wrong: 0, skipped: 0, revealed: 0, known: 0 }
   for (const id of plannedIds) {
     const result = results[id]
-    if (result) counts[result] += 1
-    if (notes[id]?.lenient) counts.lenient += 1
+    if (result && !notes[id]?.wasKnown) counts[result] += 1
   }
-  return { counts, missedIds: plannedIds.filter((id) => isMissed(results[id])) }
+  return {
+    counts: { ...counts, lenient: forgivenIds.length },
+    missedIds: plannedIds.filter((id) => isMissed(results[id])),
+    forgivenIds,
+    newIds: newIds.filter((id) => ['correct', 'wrong', 'revealed'].includes(results[id] ?? '')),
+  }
 }

@@ -1,0 +1,41 @@
+import { splitGraphemes } from 'unicode-segmenter/grapheme'
+import { MAX_REPS } from '../session/session'
+import type { Word } from '../word'
+
+const BLANK = '_'
+const GAP = /[\s'-]/
+
+/** A Hangul syllable is two or three letters, and one syllable is often the whole word. */
+const lettersOf = (text: string): string[] =>
+  /\p{Script=Hangul}/u.test(text) ? [...text.normalize('NFD')] : [...splitGraphemes(text)]
+
+const countLetters = (text: string): number =>
+  lettersOf(text).filter((letter) => !GAP.test(letter)).length
+
+/** The first letters of a text, and a blank for each grapheme after them. */
+function beginningOf(text: string, count: number): string {
+  let left = count
+  const start = lettersOf(text)
+    .filter((letter) => (GAP.test(letter) ? left > 0 : (left -= 1) >= 0))
+    .join('')
+    .normalize('NFC')
+  const rest = [...splitGraphemes(text)].slice([...splitGraphemes(start)].length)
+  return start + rest.map((letter) => (GAP.test(letter) ? letter : BLANK)).join('')
+}
+
+/** Fewer letters as the repetitions run out, and never all of them. */
+export function fadedLetters({ term }: Word, repsLeft: number): string {
+  const letters = countLetters(term)
+  const steps = repsLeft - 1
+  const share = Math.max(steps, Math.round((letters * steps) / MAX_REPS))
+  return beginningOf(term, Math.min(letters - 1, share))
+}
+
+/** One character can be a whole Chinese or Japanese word, so its hints spell the reading. */
+const hintedText = ({ term, readings }: Word): string =>
+  /\p{Script=Han}/u.test(term) ? (readings[0] ?? term) : term
+
+export const maxHintLetters = (word: Word): number => Math.floor(countLetters(hintedText(word)) / 2)
+
+export const hintedLetters = (word: Word, count: number): string =>
+  beginningOf(hintedText(word), Math.min(count, maxHintLetters(word)))

@@ -1,0 +1,61 @@
+import type { Grade } from '../grading/verdict'
+import { rulesOf } from '../session/modes'
+import { askedWordId, isOpen, turnKindOf } from '../session/session'
+import { isTooLong, MAX_FIELD_LENGTH } from '../text'
+import { stepOnWord } from './onWord'
+import type { Grader, PracticeContext, PracticeState, PracticeStep } from './state'
+
+const isAccepted = ({ verdict }: Grade): boolean => verdict === 'exact' || verdict === 'lenient'
+
+export const showNext = (state: PracticeState): PracticeState =>
+  state.finished ? { ...state, finished: null, feedback: null } : state
+
+export const refuseLongText = (state: PracticeState): PracticeState => ({
+  ...state,
+  feedback: { kind: 'graded', grade: { verdict: 'retry', reason: 'too_long' }, typed: '' },
+})
+
+export function typeText(state: PracticeState, text: string): PracticeStep {
+  const { session, fieldText, finished } = state
+  if (text.length > MAX_FIELD_LENGTH) {
+    return { state: refuseLongText(state), effects: [{ type: 'writeField', text: fieldText }] }
+  }
+  return {
+    state: {
+      ...state,
+      fieldText: text,
+      session: isOpen(session) && !isTooLong(text) ? { ...session, draft: text } : session,
+      typedAfterId: fieldText === '' ? (finished?.wordId ?? null) : state.typedAfterId,
+    },
+  }
+}
+
+/**
+ * Enter or Check. A typist may run on past a finished word: a right answer to the next word counts,
+ * one more repetition of the finished word is dropped, and nothing is held against a prompt that
+ * was not yet on screen.
+ */
+export function submit(
+  state: PracticeState,
+  { grade: gradeAs, canHear }: { grade: Grader; canHear: boolean },
+  context: PracticeContext,
+): PracticeStep {
+  const { session, finished, fieldText: typed, typedAfterId } = state
+  const wordId = session && askedWordId(session)
+  if (!session || !wordId || typed.trim() === '') return { state: showNext(state) }
+  const kind = turnKindOf(session, wordId, canHear)
+  if (rulesOf(kind).answeredBy !== 'typing') return { state: showNext(state) }
+
+  const grade = gradeAs(typed, wordId, kind === 'dictation' && !session.help)
+  if (!isAccepted(grade)) {
+    if (typedAfterId !== null && isAccepted(gradeAs(typed, typedAfterId, false))) {
+      const cleared = typeText(showNext(state), '').state
+      return { state: cleared, effects: [{ type: 'writeField', text: '' }] }
+    }
+    if (finished) return { state: showNext(state) }
+  }
+  const step = stepOnWord(state, { type: 'answer', typed, grade }, context, canHear)
+  if (grade.verdict === 'retry') return step
+  const verdict = { type: 'signalVerdict', accepted: isAccepted(grade) } as const
+  return { ...step, effects: [...(step.effects ?? []), verdict] }
+}
