@@ -20,5 +20,11 @@ export const wordOf = (term: string, more: Partial<Word> = {}): Word => ({
   source: 'core',
   prompt: `prompt of ${term}`,
   promptExample: '',
+  promptSynonyms: '',
+  romanized: '',
+  marked: '',
+  grammar: '',
+  inflection: '',
+  isOwnWord: false,
   ...more,
 })

@@ -15,7 +15,8 @@ export function readCases(table: string): CaseRow[] {
     .filter((line) => line.trim() !== '')
     .map((line) => line.split('\t'))
   const columns = header.map((name) => name.trim().toLowerCase())
-  const missing = ['lang', 'term', 'typed'].filter((name) => !columns.includes(name))
+  const needed = columns.includes('word') ? ['native', 'word', 'typed'] : ['lang', 'term', 'typed']
+  const missing = needed.filter((name) => !columns.includes(name))
   if (missing.length > 0) {
     throw new Error(
       `The first line must name tab-separated columns. Missing: ${missing.join(', ')}`,
@@ -26,6 +27,13 @@ export function readCases(table: string): CaseRow[] {
   )
 }
 
+/** An `expect` cell names a verdict, or says only `miss` or `no-miss`. */
+export function agrees({ verdict }: Grade, expected: string): boolean {
+  if (expected === 'no-miss') return verdict !== 'wrong'
+  return verdict === (expected === 'miss' ? 'wrong' : expected)
+}
+
+/** Grades a row that spells its word out. */
 export function gradeCase(row: CaseRow): Grade {
   const lang = row.lang?.trim().toLowerCase()
   if (!isLangCode(lang)) throw new Error(`"${row.lang}" is not one of the 15 language codes`)
@@ -37,6 +45,6 @@ export function gradeCase(row: CaseRow): Grade {
     articles: list(row.article),
     synonyms: list(row.synonyms),
   }
-  const lexicon = createLexicon(lang, [], list(row.rivals))
+  const lexicon = createLexicon({ lang, words: [], rivals: list(row.rivals) })
   return gradeAnswer(row.typed ?? '', word, { lexicon, strict: false })
 }

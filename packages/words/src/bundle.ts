@@ -22,6 +22,11 @@ export type BundleRow = [
   accepted: string,
   synonyms: string,
   readings: string,
+  inflection: string,
+  romanized: string,
+  marked: string,
+  grammar: string,
+  isOwnWord: 0 | 1,
 ]
 
 /** One language, as it ships. Rows are in teaching order. */
@@ -74,8 +79,14 @@ export function joinPair(native: Bundle, { rows, ...target }: Bundle): Pool {
       accepted: list(row[8]),
       synonyms: list(row[9]),
       readings: list(row[10]),
+      inflection: row[11],
+      romanized: row[12],
+      marked: row[13],
+      grammar: row[14],
+      isOwnWord: row[15] === 1,
       prompt: prompt[1],
       promptExample: prompt[2],
+      promptSynonyms: prompt[9],
     })
   }
   return { ...target, nativeLang: native.lang, words: [...byId.values()], byId }

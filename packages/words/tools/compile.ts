@@ -1,5 +1,15 @@
-import { TOPICS, type LangCode, type Level, type Topic, type WordSource } from '@vocab/core'
+import {
+  packFields,
+  TOPICS,
+  type LangCode,
+  type Level,
+  type Topic,
+  type WordSource,
+} from '@vocab/core'
 import type { Bundle, BundleRow } from '../src/bundle'
+import { AIDS } from './aids'
+import { packInflection } from './inflectionField'
+import { isGloss, synonymsOf } from './source'
 import { articlesOf } from './articles'
 import { EXAMS, LEVELS_BY_BAND, nearestLevel } from './exams'
 import { readBands, readCells, readConcepts, readRivals, type Cell, type Concept } from './source'
@@ -48,11 +58,13 @@ export function compile(lang: LangCode): Bundle {
     if (!cell) return []
     const bands = bandsById.get(concept.id) ?? []
     const level = levelOf(lang, concept, cell, bands)
-    const { source, categoryIds } =
-      concept.section === 'exam'
+    const { source, categoryIds } = isGloss(lang, concept)
+      ? { source: '' as const, categoryIds: [] }
+      : concept.section === 'exam'
         ? placeExamWord(lang, concept, bands)
         : placeCoreWord(lang, concept, level, bands)
-    const { alt = [], syn = [], read = [] } = cell.fields
+    const { alt = [], read = [] } = cell.fields
+    const aids = source === '' ? {} : (AIDS[lang]?.(cell, concept.pos) ?? {})
     return [
       [
         concept.id,
@@ -64,8 +76,15 @@ export function compile(lang: LangCode): Bundle {
         categoryIds.join('|'),
         articlesOf(lang, cell, concept.pos).join('|'),
         alt.join('|'),
-        syn.join('|'),
+        synonymsOf(cell)
+          .map(({ term }) => term)
+          .join('|'),
         read.join('|'),
+        packInflection(cell),
+        aids.romanized ?? '',
+        aids.marked ?? '',
+        packFields(aids.grammar ?? []),
+        concept.owner ? 1 : 0,
       ],
     ]
   })

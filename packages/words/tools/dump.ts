@@ -19,7 +19,7 @@ const translations = LANGUAGES.filter((other) => other !== lang).map((other) => 
 
 // Search forgives more than grading does, so it finds every word that a spelling could rival.
 const search = createSearch(words)
-const lexicon = createLexicon(lang, words, rivals)
+const lexicon = createLexicon({ lang, words, rivals })
 const rivalsById = new Map<string, string[]>()
 for (const spelling of new Set([...rivals, ...words.flatMap((w) => [w.term, ...w.accepted])])) {
   for (const word of search(spelling)) {

@@ -5,7 +5,7 @@ import { LEVELS, type LangCode, type Level, type PartOfSpeech } from '@vocab/cor
 /** Tools run from the repository's root, as npm scripts and tests do. */
 export const SOURCE_DIR = path.resolve('packages/words/source')
 
-export const SECTIONS = [...LEVELS, 'exam'] as const
+export const SECTIONS = [...LEVELS, 'exam', 'own'] as const
 export type Section = (typeof SECTIONS)[number]
 
 export interface Concept {
@@ -15,9 +15,16 @@ export interface Concept {
   level: Level
   /** Topics, or for an exam concept its one exam group. */
   topics: string[]
+  /** For a word that one language alone has: that language, and the concept that it follows. */
+  owner?: LangCode
+  after?: string
 }
 
-export const CELL_FIELDS = ['alt', 'syn', 'read', 'g', 'art', 'level'] as const
+// prettier-ignore
+export const CELL_FIELDS = [
+  'alt', 'syn', 'read', 'g', 'art', 'level', 'pl', 'fem', 'parts', 'pres', 'asp', 'pair', 'mw',
+  'class', 'cite', 'forms', 'marked', 'rom',
+] as const
 
 export interface Cell {
   id: string
@@ -38,15 +45,17 @@ function readRows(file: string): string[][] {
     .map((line) => line.split('|').map((column) => column.trim()))
 }
 
-/** All concepts, in teaching order. */
+/** All concepts, in the order of their files. */
 export const readConcepts = (): Concept[] =>
   SECTIONS.flatMap((section) =>
-    readRows(`${section}/concepts.txt`).map(([id = '', pos, topics = '', level]) => ({
+    readRows(`${section}/concepts.txt`).map(([id = '', pos, topics = '', level, owner, after]) => ({
       id,
       section,
       pos: pos as PartOfSpeech,
       level: (level ?? section) as Level,
       topics: splitList(topics),
+      owner: owner as LangCode | undefined,
+      after,
     })),
   )
 
@@ -67,6 +76,17 @@ export const readCells = (lang: LangCode): Map<string, Cell> =>
   new Map(
     SECTIONS.flatMap((section) => readSectionCells(lang, section)).map((cell) => [cell.id, cell]),
   )
+
+/** A synonym in Japanese or Chinese carries its readings: `友人=ゆうじん`. */
+export const synonymsOf = ({ fields }: Cell): { term: string; readings: string[] }[] =>
+  (fields.syn ?? []).map((entry) => {
+    const [term = '', ...readings] = entry.split('=').map((part) => part.trim())
+    return { term, readings }
+  })
+
+/** Whether the language's cell is only a gloss of another language's own word. */
+export const isGloss = (lang: LangCode, { owner }: Concept): boolean =>
+  owner !== undefined && owner !== lang
 
 export const readRivals = (lang: LangCode): string[] =>
   readRows(`rivals/${lang}.txt`).map(([rival = '']) => rival)

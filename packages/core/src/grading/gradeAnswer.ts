@@ -2,6 +2,7 @@ import { splitGraphemes } from 'unicode-segmenter/grapheme'
 import { isTooLong } from '../text'
 import type { Spelling } from '../word'
 import { describeMiss } from './fault'
+import { inflectionFieldsOf, knownFormsOf } from './forms/knownForms'
 import { RULES, WITHOUT_RIVALS } from './languageRules'
 import type { Lexicon, LexiconWord } from './lexicon'
 import { matchSpelling, withAndWithoutArticle, type Match } from './match'
@@ -27,7 +28,13 @@ function firstMatch(ways: string[], word: Spelling): Match | null {
 function isSynonym(ways: string[], word: LexiconWord, lexicon: Lexicon): boolean {
   const { lang } = word
   const listed = word.synonyms.map(
-    (term) => lexicon.find(prepare(term, lang)) ?? { ...word, term, accepted: [], readings: [] },
+    (term) =>
+      lexicon.find(prepare(term, lang)) ?? {
+        ...word,
+        term,
+        accepted: [],
+        readings: (inflectionFieldsOf(word).synread ?? []).map((pair) => pair.split('=')[1] ?? ''),
+      },
   )
   return [...listed, ...lexicon.sharingPromptWith(word)].some((synonym) =>
     firstMatch(ways, { ...synonym, articles: RULES[lang].articles }),
@@ -92,6 +99,11 @@ export function gradeAnswer(input: string, word: LexiconWord, context: GradingCo
     return { verdict: 'lenient', reason: leniency, expected: match.form }
   }
 
+  const { cited, other: others } = knownFormsOf(word)
+  const isForm = (term: string): boolean =>
+    firstMatch(ways, { ...word, term, accepted: [], readings: [] }) !== null
+  if (cited.some(isForm)) return { verdict: 'exact', reason: 'cited_form' }
+  if (others.some(isForm)) return { verdict: 'retry', reason: 'other_form' }
   if (isSynonym(ways, word, lexicon)) {
     const [hint] = splitGraphemes(word.term.replace(/^[¿¡]/, ''))
     return { verdict: 'retry', reason: 'synonym', hint }

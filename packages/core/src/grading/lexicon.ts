@@ -12,11 +12,15 @@ export interface Lexicon {
   sharingPromptWith(word: LexiconWord): LexiconWord[]
 }
 
-export function createLexicon(
-  lang: LangCode,
-  words: readonly LexiconWord[],
-  rivals: readonly string[],
-): Lexicon {
+export function createLexicon({
+  lang,
+  words,
+  rivals,
+}: {
+  lang: LangCode
+  words: readonly LexiconWord[]
+  rivals: readonly string[]
+}): Lexicon {
   const bySpelling = new Map<string, LexiconWord>()
   const byPrompt = new Map<string, LexiconWord[]>()
   // Backwards, so that of two words with one spelling the earlier taught is the one named.

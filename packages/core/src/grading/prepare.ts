@@ -38,6 +38,14 @@ export const fold = (text: string, lang: LangCode): string => lowerCase(cleanTyp
 export const prepare = (text: string, lang: LangCode): string =>
   fold(text, lang).replace(OUTER_PUNCTUATION, '')
 
+/** As `prepare` on each, in one pass: a word can have a thousand forms. */
+export const prepareAll = (texts: readonly string[], lang: LangCode): string[] =>
+  texts.length === 0
+    ? []
+    : fold(texts.join('#'), lang)
+        .split('#')
+        .map((text) => text.replace(OUTER_PUNCTUATION, ''))
+
 /** As `prepare`, for text that can be read a second way. */
 const PREPARE_OTHERWISE: Partial<Record<LangCode, (text: string) => string>> = {
   // A capital I stays: from a non-Turkish keyboard it may mean i or ı.

@@ -14,7 +14,8 @@ export type Leniency =
   | 'reading'
   | 'kana_script'
 
-export type RetryReason = 'empty' | 'too_long' | 'script' | 'mixed_script' | 'synonym' | 'doubled'
+export type RetryReason =
+  'empty' | 'too_long' | 'script' | 'mixed_script' | 'synonym' | 'doubled' | 'other_form'
 
 export type Fault =
   | 'rival'
@@ -45,7 +46,7 @@ export interface Miss {
 }
 
 export type Grade =
-  | { verdict: 'exact'; reason: 'exact' }
+  | { verdict: 'exact'; reason: 'exact' | 'cited_form' }
   | { verdict: 'lenient'; reason: Leniency; expected: string }
   | { verdict: 'retry'; reason: RetryReason; hint?: string }
   | Miss
