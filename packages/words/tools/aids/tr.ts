@@ -1,0 +1,17 @@
+import type { PartOfSpeech } from '@vocab/core'
+import { declineTurkish } from '../../../core/src/grading/forms/tr'
+import { addSuffix } from '../../../core/src/grading/forms/turkishSuffixes'
+import { turkishAorist } from '../../../core/src/grading/forms/turkishVerbs'
+import type { Cell } from '../source'
+import type { ReadingAids } from './readingAids'
+
+/** What a Turkish dictionary prints: a verb's aorist, and a noun's accusative if it is not plain. */
+export function turkishAids({ term, fields }: Cell, pos: PartOfSpeech): ReadingAids {
+  if (pos === 'verb' && /m[ae]k$/.test(term)) {
+    return { grammar: [['present', turkishAorist(term, fields.class)]] }
+  }
+  if (pos !== 'noun' || /^\p{Lu}/u.test(term)) return {}
+  if (fields.pl) return { grammar: [['plural', fields.pl.join(', ')]] }
+  const accusative = declineTurkish(term, '(y)I', fields.class)
+  return accusative === addSuffix(term, '(y)I') ? {} : { grammar: [['parts', accusative]] }
+}
