@@ -1,0 +1,25 @@
+/**
+ * Inflects the words of a French or Italian phrase that agree: those in front of its first
+ * preposition (feux rouges, but pommes de terre).
+ */
+export function inflectAgreeing(
+  phrase: string,
+  preposition: RegExp,
+  inflect: (word: string, index: number) => string,
+): string {
+  const words = phrase.split(' ')
+  const end = words.findIndex((word) => preposition.test(word))
+  return words
+    .map((word, index) => (end < 0 || index < end ? inflect(word, index) : word))
+    .join(' ')
+}
+
+/** Applies the first rule whose ending fits. */
+export function replaceEnding(word: string, rules: readonly [RegExp, string][]): string {
+  const rule = rules.find(([ending]) => ending.test(word))
+  return rule ? word.replace(rule[0], rule[1]) : word
+}
+
+/** The stem with each of the space-separated endings. */
+export const withEndings = (stem: string, endings: string): string[] =>
+  endings.split(' ').map((ending) => stem + ending)
