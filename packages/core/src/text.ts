@@ -39,6 +39,14 @@ export const cleanTyping = (text: string): string =>
 
 export const withoutMarks = (text: string): string => text.normalize('NFD').replace(/\p{M}/gu, '')
 
+const TEXT_SEPARATOR = '\u0001'
+
+/** Changes many short texts as one long one, which is many times faster than one by one. */
+export const mapInOnePass = (
+  texts: readonly string[],
+  change: (joined: string) => string,
+): string[] => (texts.length === 0 ? [] : change(texts.join(TEXT_SEPARATOR)).split(TEXT_SEPARATOR))
+
 const KATAKANA_OFFSET = 0x60
 
 export const toHiragana = (text: string): string =>

@@ -2,11 +2,14 @@ import { distance } from 'fastest-levenshtein'
 import { countGraphemes } from 'unicode-segmenter/grapheme'
 import type { LangCode } from '../languages'
 import { toHiragana, withoutMarks } from '../text'
-import { withMainArticle, type Spelling } from '../word'
+import { withMainArticle } from '../word'
+import { hasKanji } from './kanji'
 import { RULES } from './languageRules'
-import { formsOf, matchSpelling, withAndWithoutArticle } from './match'
+import { formsOf, matchSpelling, withAndWithoutArticle, type Readable } from './match'
 import { matchesPinyinButForTones } from './pinyin'
 import { prepare } from './prepare'
+import { hasLatinLetter, romajiOf } from './romaji'
+import { asHepburn, withoutSmallKana, withoutVoicing, withShortVowels } from './romajiKeys'
 import type { Fault, Miss } from './verdict'
 
 const MIN_GRAPHEMES_FOR_TYPO = 4
@@ -48,6 +51,12 @@ function differsInOwnLetter(typed: string, form: string, lang: LangCode): boolea
 
 function markFault(typed: string, form: string, lang: LangCode): Fault | null {
   const alike = (change: (text: string) => string): boolean => change(typed) === change(form)
+  if (lang === 'ja' && hasLatinLetter(typed) && hasLatinLetter(form)) {
+    const short = (text: string): string => withShortVowels(asHepburn(text))
+    if (alike(short)) return 'long_mark'
+    if (alike((text) => withoutSmallKana(short(text)))) return 'small_kana'
+    return alike((text) => withoutVoicing(short(text))) ? 'distinct_letter' : null
+  }
   if (lang === 'ja') {
     if (alike((text) => text.replace(/[ー一-]/g, '')) && /ー/.test(typed + form)) return 'long_mark'
     if (alike(enlargeKana) || alike((text) => text.replace(SMALL_KANA, ''))) return 'small_kana'
@@ -68,9 +77,22 @@ function editFault(typed: string, form: string): Fault {
   return typed.length < form.length ? 'missing_letter' : 'extra_letter'
 }
 
-/** Readings count too, so that a slip in kana or pinyin is shown against kana or pinyin. */
-function nearestForm(typed: string, word: Spelling): { expected: string; prepared: string } {
-  const candidates = [...formsOf(word), ...word.readings].map((expected) => {
+function romajiFormsOf({ lang, term, readings, romanized }: Readable): string[] {
+  if (lang !== 'ja') return []
+  const inKana = readings.length > 0 || hasKanji(term) ? readings : [term]
+  return [...inKana.map(romajiOf), ...(romanized ? [romanized] : [])]
+}
+
+interface Nearest {
+  expected: string
+  prepared: string
+  edits: number
+}
+
+/** Readings count too, so that a slip in kana, romaji or pinyin is shown against the like. */
+function nearestForm(typed: string, word: Readable): Nearest {
+  const romaji = hasLatinLetter(typed) ? romajiFormsOf(word) : []
+  const candidates = [...formsOf(word), ...word.readings, ...romaji].map((expected) => {
     const prepared = comparable(prepare(expected, word.lang), word.lang)
     const away = word.lang === 'zh' ? withoutMarks : (text: string): string => text
     return { expected, prepared, edits: distance(away(typed), away(prepared)) }
@@ -83,8 +105,14 @@ function nearestForm(typed: string, word: Spelling): { expected: string; prepare
 const comparable = (prepared: string, lang: LangCode): string =>
   RULES[lang].freeSpacing ? toHiragana(prepared).replace(/ /g, '') : prepared
 
+/** Whether an attempt is another word altogether. One character for another is, and so is no typo. */
+const isFarOff = (reason: Fault, { prepared, edits }: Nearest): boolean =>
+  reason === 'different'
+    ? edits > prepared.length / 3
+    : reason === 'wrong_letter' && prepared.length === 1 && hasKanji(prepared)
+
 /** Names what is wrong with prepared text, unless the caller already knows the reason. */
-export function describeMiss(prepared: string, word: Spelling, known?: Fault): Miss {
+export function describeMiss(prepared: string, word: Readable, known?: Fault): Miss {
   const { lang } = word
   const typed = comparable(prepared, lang)
   const nearest = nearestForm(typed, word)
@@ -110,5 +138,6 @@ export function describeMiss(prepared: string, word: Spelling, known?: Fault): M
       FORGIVABLE.includes(reason) &&
       editFault(typed, nearest.prepared) !== 'different' &&
       countGraphemes(word.term) >= MIN_GRAPHEMES_FOR_TYPO,
+    couldBeSynonym: isFarOff(reason, nearest),
   }
 }

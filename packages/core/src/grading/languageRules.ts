@@ -59,7 +59,7 @@ function rules(
     allowances: [...allowances, ...EVERYWHERE],
     specialLetters: '',
     ...more,
-    articles: more.articles?.split(' ') ?? [],
+    articles: more.articles?.split(' ').map((article) => article.replace('_', ' ')) ?? [],
   }
 }
 
@@ -67,7 +67,7 @@ export const RULES: Record<LangCode, LanguageRules> = {
   en: rules(LATIN, [ACCENTS], { articles: 'the a an to' }),
   id: rules(LATIN, []),
   fr: rules(LATIN, [ACCENTS, swaps('digraph', { œ: 'oe' })], {
-    articles: "le la l' les un une des",
+    articles: "le la l' les un une des du de_la de_l'",
     specialLetters: 'éèêàâçîïôùûëœ',
   }),
   it: rules(
@@ -78,7 +78,10 @@ export const RULES: Record<LangCode, LanguageRules> = {
         `${letter.normalize('NFD').charAt(0)}'`,
       ]),
     ],
-    { articles: "il lo la l' i gli le un uno una un' dei degli delle", specialLetters: 'àèéìòù' },
+    {
+      articles: "il lo la l' i gli le un uno una un' del dello della dell' dei degli delle",
+      specialLetters: 'àèéìòù',
+    },
   ),
   pt: rules(LATIN, [ACCENTS], {
     articles: 'o a os as um uma uns umas',
@@ -99,7 +102,7 @@ export const RULES: Record<LangCode, LanguageRules> = {
     specialLetters: 'çğıöşüâ',
   }),
   el: rules(/\p{Script=Greek}/u, [omitMarks('άέήίόύώϊϋΐΰ')], {
-    articles: 'ο η το οι τα τον την ένας μια μία ένα',
+    articles: 'ο η το οι τα τον την τη του της τους τις των ένας μια μία ένα έναν ενός μιας',
     specialLetters: 'άέήίόύώϊς',
   }),
   ru: rules(/\p{Script=Cyrillic}/u, [swaps('plain_e', { ё: 'е' })], {
@@ -124,7 +127,8 @@ export const RULES: Record<LangCode, LanguageRules> = {
   ),
   ko: rules(/\p{Script=Hangul}/u, [ANY_SPACING], { freeSpacing: true }),
   ja: rules(
-    /[\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Han}]/u,
+    // Latin letters are romaji.
+    /[\p{Script=Hiragana}\p{Script=Katakana}\p{Script=Han}\p{Script=Latin}]/u,
     [
       ANY_SPACING,
       allow('kana_script', '[ぁ-ゖァ-ヶ]', (kana) => [toHiragana(kana), toKatakana(kana)]),
@@ -136,7 +140,13 @@ export const RULES: Record<LangCode, LanguageRules> = {
   zh: rules(/[\p{Script=Han}\p{Script=Latin}]/u, [ANY_SPACING], { freeSpacing: true }),
 }
 
-/** Leniencies that the language's own writers use, so that no other word can claim the result. */
-export const WITHOUT_RIVALS: readonly Leniency[] = ['plain_e', 'nukta_omitted', 'capital_i']
+/** Readings, and leniencies that the language's own writers use: no other word can claim the result. */
+export const WITHOUT_RIVALS: readonly Leniency[] = [
+  'plain_e',
+  'nukta_omitted',
+  'capital_i',
+  'reading',
+  'romaji',
+]
 
 export const specialLettersOf = (lang: LangCode): string[] => [...RULES[lang].specialLetters]

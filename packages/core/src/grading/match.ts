@@ -1,9 +1,11 @@
 import type { LangCode } from '../languages'
-import { withoutMarks } from '../text'
+import { toHiragana, withoutMarks } from '../text'
 import { separatorsAfter, type Spelling } from '../word'
+import { hasKanji, matchesWithKana } from './kanji'
 import { RULES, type LanguageRules } from './languageRules'
 import { matchesPinyin } from './pinyin'
-import { prepare } from './prepare'
+import { prepare, prepareAll } from './prepare'
+import { hasLatinLetter, matchesRomaji } from './romaji'
 import type { Leniency } from './verdict'
 
 export interface Match {
@@ -11,7 +13,12 @@ export interface Match {
   form: string
   /** Empty for an exact match. */
   leniencies: Leniency[]
+  hasArticle: boolean
 }
+
+export type Readable = Spelling & { romanized?: string }
+
+const withoutGaps = (text: string): string => text.replace(/ /g, '')
 
 /** The term and its accepted spellings, bare and behind each article. */
 export function formsOf({ term, accepted, articles }: Spelling): string[] {
@@ -25,7 +32,7 @@ export function formsOf({ term, accepted, articles }: Spelling): string[] {
 /** Prepared text, and what is left of it behind each article of the language that it starts with. */
 export function withAndWithoutArticle(typed: string, lang: LangCode): string[] {
   const rests = RULES[lang].articles
-    .flatMap((article) => separatorsAfter(article).map((gap) => prepare(article, lang) + gap))
+    .flatMap((article) => separatorsAfter(article).map((gap) => article.replace('ς', 'σ') + gap))
     .filter((prefix) => withoutMarks(typed.slice(0, prefix.length)) === withoutMarks(prefix))
     .map((prefix) => typed.slice(prefix.length))
   return [typed, ...rests]
@@ -58,24 +65,57 @@ function leniently(form: string, typed: string, rules: LanguageRules): Leniency[
   return from(0, 0)
 }
 
+function matchJapanese(typed: string, word: Readable, spellings: string[]): Leniency | null {
+  if (hasLatinLetter(typed)) {
+    const inKana = [...word.readings, ...spellings.filter((spelling) => !hasKanji(spelling))]
+    const isAsShown = withoutGaps(prepare(word.romanized ?? '', 'ja')) === withoutGaps(typed)
+    if (isAsShown || inKana.some((kana) => matchesRomaji(kana, typed))) return 'romaji'
+  }
+  if (!hasKanji(typed)) return null
+  // Kana that stand for kanji lengthen the text, and the rest of it is the same.
+  const endsAlike = (text: string): boolean =>
+    hasKanji(text.slice(-1) + typed.slice(-1)) ||
+    toHiragana(text).endsWith(toHiragana(typed).slice(-1))
+  const readings = word.readings.filter(endsAlike)
+  const isMixed = spellings
+    .filter((spelling) => spelling.length <= typed.length && endsAlike(spelling))
+    .some((spelling) => readings.some((reading) => matchesWithKana(spelling, reading, typed)))
+  return isMixed ? 'kana_for_kanji' : null
+}
+
 /** How prepared text spells the word, exactly or leniently, if it does. */
-export function matchSpelling(typed: string, word: Spelling): Match | null {
+export function matchSpelling(typed: string, word: Readable): Match | null {
   const { lang } = word
   const rules = RULES[lang]
-  const forms = formsOf(word).map((form) => ({ form, prepared: prepare(form, lang) }))
-  const exact = forms.find(({ prepared }) => prepared === typed)
-  if (exact) return { form: exact.form, leniencies: [] }
+  const forms = formsOf(word)
+  const prepared = prepareAll(forms, lang)
+  const matchOf = (at: number, leniencies: Leniency[]): Match => ({
+    form: forms[at] ?? word.term,
+    leniencies,
+    hasArticle: at > word.accepted.length,
+  })
+  if (prepared.includes(typed)) return matchOf(prepared.indexOf(typed), [])
 
-  const readings = word.readings.map((reading) => prepare(reading, lang))
-  const asReading: Match = { form: word.term, leniencies: ['reading'] }
+  const readings = prepareAll(word.readings, lang)
   // Before the other spellings: ねこ is the reading of 猫, not a slip for its spelling ネコ.
-  if (readings.includes(typed)) return asReading
-  for (const { form, prepared } of forms) {
-    const leniencies = leniently(prepared, typed, rules)
-    if (leniencies) return { form, leniencies }
+  if (readings.includes(typed)) return matchOf(0, ['reading'])
+  for (const [at, form] of prepared.entries()) {
+    const leniencies = leniently(form, typed, rules)
+    if (leniencies) return matchOf(at, leniencies)
   }
   const isReading = readings.some((reading) =>
     lang === 'zh' ? matchesPinyin(reading, typed) : leniently(reading, typed, rules),
   )
-  return isReading ? asReading : null
+  if (isReading) return matchOf(0, ['reading'])
+  const japanese = lang === 'ja' ? matchJapanese(typed, word, prepared) : null
+  return japanese && matchOf(0, [japanese])
+}
+
+/** The match of the first way to read typed text that has one. */
+export function firstMatch(ways: readonly string[], word: Readable): Match | null {
+  for (const typed of ways) {
+    const match = matchSpelling(typed, word)
+    if (match) return match
+  }
+  return null
 }

@@ -1,5 +1,5 @@
 import type { LangCode } from '../languages'
-import { cleanTyping } from '../text'
+import { cleanTyping, mapInOnePass } from '../text'
 import { SENTENCE_PUNCTUATION } from './languageRules'
 
 const OUTER_PUNCTUATION = new RegExp(
@@ -38,13 +38,24 @@ export const fold = (text: string, lang: LangCode): string => lowerCase(cleanTyp
 export const prepare = (text: string, lang: LangCode): string =>
   fold(text, lang).replace(OUTER_PUNCTUATION, '')
 
-/** As `prepare` on each, in one pass: a word can have a thousand forms. */
+/** As `prepare` on each. */
 export const prepareAll = (texts: readonly string[], lang: LangCode): string[] =>
-  texts.length === 0
-    ? []
-    : fold(texts.join('#'), lang)
-        .split('#')
-        .map((text) => text.replace(OUTER_PUNCTUATION, ''))
+  mapInOnePass(texts, (joined) => fold(joined, lang)).map((text) =>
+    text.replace(OUTER_PUNCTUATION, ''),
+  )
+
+const OUTLINE_LETTERS: Record<string, string> = { ı: 'i', ß: 'ss', œ: 'o', ς: 'σ', ى: 'ي' }
+
+/** Each text without all that a leniency could change. A text and its lenient forms have one outline. */
+export const outlinesOf = (texts: readonly string[]): string[] =>
+  mapInOnePass(texts, (joined) =>
+    joined
+      .toLowerCase()
+      .normalize('NFD')
+      .replace(/[\p{M}\p{P} ]/gu, '')
+      .replace(/[ıßœςى]/g, (letter) => OUTLINE_LETTERS[letter] ?? letter)
+      .replace(/([aou])e+/g, '$1'),
+  )
 
 /** As `prepare`, for text that can be read a second way. */
 const PREPARE_OTHERWISE: Partial<Record<LangCode, (text: string) => string>> = {

@@ -12,10 +12,21 @@ export type Leniency =
   | 'punctuation'
   | 'spacing'
   | 'reading'
+  | 'romaji'
   | 'kana_script'
+  | 'kana_for_kanji'
 
 export type RetryReason =
-  'empty' | 'too_long' | 'script' | 'mixed_script' | 'synonym' | 'doubled' | 'other_form'
+  | 'empty'
+  | 'too_long'
+  | 'script'
+  | 'mixed_script'
+  | 'doubled'
+  | 'synonym'
+  | 'other_form'
+  | 'other_sense'
+  | 'article_wanted'
+  | 'homophone'
 
 export type Fault =
   | 'rival'
@@ -34,6 +45,21 @@ export type Fault =
   | 'wrong_letter'
   | 'different'
 
+/** How the wanted word starts, how long it is, or how its reading starts. Never all of it. */
+export type Hint =
+  | { kind: 'start'; text: string }
+  | { kind: 'length'; letters: number }
+  | { kind: 'sound'; text: string }
+
+export interface Retry {
+  verdict: 'retry'
+  reason: RetryReason
+  /** With `synonym`, `other_sense` and `homophone`. */
+  hint?: Hint
+  /** What the attempt means, where the prompt does not already say it. */
+  meaning?: string
+}
+
 export interface Miss {
   verdict: 'wrong'
   reason: Fault
@@ -43,10 +69,12 @@ export interface Miss {
   meaning?: string
   /** Whether "It was a typo" may take this miss back. */
   couldBeTypo: boolean
+  /** Whether "My word fits too" may: the attempt is no near miss and no word of the pool. */
+  couldBeSynonym: boolean
 }
 
 export type Grade =
   | { verdict: 'exact'; reason: 'exact' | 'cited_form' }
   | { verdict: 'lenient'; reason: Leniency; expected: string }
-  | { verdict: 'retry'; reason: RetryReason; hint?: string }
+  | Retry
   | Miss

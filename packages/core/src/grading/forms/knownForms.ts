@@ -10,29 +10,29 @@ export const inflectionFieldsOf = ({
 }: Inflecting): Partial<Record<string, string[]>> =>
   Object.fromEntries(unpackFields(inflection).map(([name, list]) => [name, list.split(';')]))
 
-/** The forms of the given spellings of a word: by the language's endings, and as its cell lists. */
-export function formsOfSpellings(word: Inflecting, spellings: readonly string[]): WordForms {
+/** The forms that the language's endings give for these spellings or readings of a word. */
+export function formsByEndings(word: Inflecting, spellings: readonly string[]): WordForms {
   const { lang, pos } = word
-  const { cite = [], forms = [], ...traits } = inflectionFieldsOf(word)
-  const byEndings = pos ? spellings.map((term) => INFLECTIONS[lang]({ term, pos, traits })) : []
-  const listed = (...lists: (string[] | undefined)[]): string[] =>
-    lists.flatMap((list) => list ?? []).filter((form) => form !== 'none')
-  return {
-    cited: listed(
-      ...byEndings.map(({ cited }) => cited),
-      cite,
-      traits.fem,
-      traits.pres,
-      traits.pair,
-    ),
-    other: listed(...byEndings.map(({ other }) => other), forms, traits.pl, traits.parts),
-  }
+  const traits = inflectionFieldsOf(word)
+  const found = pos ? spellings.map((term) => INFLECTIONS[lang]({ term, pos, traits })) : []
+  return { cited: found.flatMap(({ cited }) => cited), other: found.flatMap(({ other }) => other) }
 }
 
+/** The forms that the word's cell names. */
+export function listedFormsOf(word: Inflecting): WordForms {
+  const fields = inflectionFieldsOf(word)
+  const named = (...names: string[]): string[] =>
+    names.flatMap((name) => fields[name] ?? []).filter((form) => form !== 'none')
+  return { cited: named('cite', 'fem', 'pres', 'pair'), other: named('forms', 'pl', 'parts') }
+}
+
+export const mergeForms = (a: WordForms, b: WordForms): WordForms => ({
+  cited: a.cited.concat(b.cited),
+  other: a.other.concat(b.other),
+})
+
 /** Every form of the word but its spellings themselves. Japanese inflects in kana too. */
-export const knownFormsOf = (word: Inflecting): WordForms =>
-  formsOfSpellings(word, [
-    word.term,
-    ...word.accepted,
-    ...(word.lang === 'ja' ? word.readings : []),
-  ])
+export function knownFormsOf(word: Inflecting): WordForms {
+  const spellings = [word.term, ...word.accepted, ...(word.lang === 'ja' ? word.readings : [])]
+  return mergeForms(formsByEndings(word, spellings), listedFormsOf(word))
+}
