@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs'
 import fc from 'fast-check'
 import { LANGUAGES, type LangCode, type Word } from '../src'
-import { createLexicon, givesAnswerAway, gradeAnswer, markDifference } from '../src/grading'
+import { createLexicon, gradeAnswer, markDifference, promptExampleOf } from '../src/grading'
 import { gradeCase, readCases } from '../tools/caseTable'
 import { wordOf } from './support'
 
@@ -10,11 +10,19 @@ const CASES = readCases(readFileSync(`${__dirname}/grading.tsv`, 'utf8'))
 function grade(
   word: Word,
   typed: string,
-  { others = [] as Word[], rivals = [] as string[], strict = false } = {},
+  {
+    others = [] as Word[],
+    rivals = [] as string[],
+    strict = false,
+    askForArticle = false,
+    askedBySound = false,
+  } = {},
 ) {
   return gradeAnswer(typed, word, {
-    lexicon: createLexicon(word.lang, [word, ...others], rivals),
+    lexicon: createLexicon({ lang: word.lang, words: [word, ...others], rivals }),
     strict,
+    askForArticle,
+    askedBySound,
   })
 }
 
@@ -131,12 +139,20 @@ describe('other words', () => {
   test('a capital I is tried before rivals', () => {
     expect(grade(inLang('tr', 'sinir'), 'SINIR', { rivals: ['sınır'] }).verdict).toBe('lenient')
   })
-  test('a word with the same prompt is a synonym in its lenient forms and behind any article', () => {
-    const others = [wordOf('Gefährt', { prompt: 'Car' })]
-    expect(grade(wordOf('Auto', { prompt: 'car' }), 'der Gefaehrt', { others })).toEqual({
+  test('a word with the same prompt is another sense, in its lenient forms and behind any article', () => {
+    const others = [wordOf('Böschung', { prompt: 'Bank', promptSynonyms: 'embankment' })]
+    expect(grade(wordOf('Bank', { prompt: 'bank' }), 'der Boeschung', { others })).toEqual({
       verdict: 'retry',
-      reason: 'synonym',
-      hint: 'A',
+      reason: 'other_sense',
+      meaning: 'embankment',
+      hint: { kind: 'start', text: 'Ba' },
+    })
+  })
+  test('so is a word whose own prompt has this one as a synonym', () => {
+    const others = [inLang('en', 'study', { prompt: 'okumak', promptSynonyms: 'çalışmak' })]
+    expect(grade(inLang('en', 'work', { prompt: 'çalışmak' }), 'study', { others })).toMatchObject({
+      reason: 'other_sense',
+      meaning: 'okumak',
     })
   })
   test('a mix-up says what the other word means, and is no typo', () => {
@@ -176,15 +192,119 @@ test('differences are marked by whole grapheme, and letter case is none', () => 
   ])
 })
 
-test('an example that spells the answer out gives it away', () => {
-  const shows = (term: string, promptExample: string) =>
-    givesAnswerAway(wordOf(term, { promptExample }))
-  expect([
-    shows('Hotel', 'The hotels are full.'),
-    shows('水', '我喝水。'),
-    shows('in', 'It is in there.'),
-  ]).toEqual([true, true, true])
-  expect([shows('Hund', 'The dog barks.'), shows('an', 'I can swim.')]).toEqual([false, false])
+test.each<[string, string, string]>([
+  ['Hotel', 'The hotels are full.', 'The ___ are full.'],
+  ['café', 'Das Cafe neben dem Café.', 'Das ___ neben dem ___.'],
+  ['水', '我喝水。', '我喝___。'],
+  ['taxi', 'これはTaxiです。', 'これは___です。'],
+  ['hot dog', 'Ich esse einen Hot Dog.', 'Ich esse einen ___.'],
+  ['in', 'It is in the bin.', 'It is ___ the bin.'],
+  ['Hund', 'The dog barks.', 'The dog barks.'],
+])('for %s, the example "%s" is shown as "%s"', (term, promptExample, shown) => {
+  expect(promptExampleOf(wordOf(term, { promptExample }))).toBe(shown)
+})
+
+describe('other forms', () => {
+  const doctor = wordOf('Arzt', { articles: ['der', 'ein'], inflection: 'g:m|pl:Ärzte|fem:Ärztin' })
+  const teacher = wordOf('Lehrer', { articles: ['der', 'ein'], inflection: 'g:m|pl:Lehrer' })
+
+  test.each<[Word, string, string]>([
+    [doctor, 'die Ärztin', 'exact cited_form'],
+    [doctor, 'Aerztin', 'lenient digraph'],
+    [doctor, 'der Ärztin', 'retry other_form'],
+    [doctor, 'die Aerzte', 'retry other_form'],
+    [doctor, 'den Arzt', 'retry other_form'],
+    [doctor, 'die Arzt', 'wrong article'],
+    [teacher, 'die Lehrer', 'retry other_form'],
+    [teacher, 'das Lehrer', 'wrong article'],
+    [inLang('ja', '水', { ...read('みず'), inflection: 'cite:お水' }), 'omizu', 'lenient romaji'],
+    [
+      inLang('zh', '红', { ...read('hóng'), inflection: 'cite:红的' }),
+      'hong2de',
+      'lenient reading',
+    ],
+  ])('case %#', (word, typed, expected) => {
+    const { verdict, reason } = grade(word, typed)
+    expect(`${verdict} ${reason}`).toBe(expected)
+  })
+  test('a rival comes before a form, unless the form is spelled exactly', () => {
+    const dad = inLang('es', 'papá', { inflection: 'pl:papás' })
+    const rivals = ['papas', 'papás']
+    expect(grade(dad, 'papas', { rivals }).reason).toBe('rival')
+    expect(grade(dad, 'papás', { rivals }).reason).toBe('other_form')
+  })
+})
+
+test.each<[LangCode, string, Partial<Word>, string, object]>([
+  ['fr', 'mère', { synonyms: ['maman'] }, 'la maman', { kind: 'start', text: 'mè' }],
+  ['de', 'danke', { synonyms: ['danke schön'] }, 'danke schön', { kind: 'length', letters: 5 }],
+  ['de', 'guten Tag', { synonyms: ['guten'] }, 'guten', { kind: 'start', text: 'guten T' }],
+  ['ja', '水', { ...read('みず'), synonyms: ['お冷'] }, 'お冷', { kind: 'sound', text: 'み' }],
+  ['ja', '目', { ...read('め'), synonyms: ['瞳'] }, '瞳', { kind: 'length', letters: 1 }],
+  ['zh', '狗', { ...read('gǒu'), synonyms: ['犬'] }, '犬', { kind: 'sound', text: 'g' }],
+  [
+    'ja',
+    '友達',
+    { ...read('ともだち'), synonyms: ['友人'], inflection: 'synread:友人=ゆうじん' },
+    'yūjin',
+    { kind: 'sound', text: 't' },
+  ],
+])('in %s, the hint for %s %j after %s', (lang, term, more, typed, hint) => {
+  expect(grade(inLang(lang, term, more), typed)).toEqual({
+    verdict: 'retry',
+    reason: 'synonym',
+    hint,
+  })
+})
+
+test('where the article is asked for, a right bare noun gets a retry', () => {
+  const door = wordOf('Tür', { articles: ['die', 'eine'] })
+  const reasonOf = (word: Word, typed: string) => grade(word, typed, { askForArticle: true }).reason
+  expect(
+    ['Tür', 'Tuer', 'eine Tür', 'der Tür', 'Tor'].map((typed) => reasonOf(door, typed)),
+  ).toEqual(['article_wanted', 'article_wanted', 'exact', 'article', 'wrong_letter'])
+  expect(reasonOf(wordOf('schnell'), 'schnell')).toBe('exact')
+  expect(reasonOf(inLang('en', 'door', { articles: ['the'] }), 'door')).toBe('exact')
+})
+
+describe('in dictation', () => {
+  const others = [
+    inLang('ja', '箸', read('はし')),
+    inLang('zh', '是', read('shì')),
+    inLang('fr', 'cent'),
+    inLang('el', 'τείχος'),
+  ]
+  const rivals = ['ou', 'papa', 'como']
+
+  test.each<[LangCode, string, Partial<Word>, string, boolean]>([
+    ['en', 'two', {}, 'too', true],
+    ['en', 'two', {}, 'tu', false],
+    ['fr', 'où', {}, 'ou', true],
+    ['fr', 'sans', {}, 'cent', true],
+    ['es', 'cómo', {}, 'como', true],
+    ['es', 'papá', {}, 'papa', false],
+    ['de', 'Meer', {}, 'mehr', true],
+    ['el', 'τοίχος', {}, 'τείχος', true],
+    ['ru', 'кот', {}, 'код', true],
+    ['ja', '橋', read('はし'), '箸', true],
+    ['zh', '室', read('shì'), '是', true],
+    ['zh', '十', read('shí'), '是', false],
+  ])('%s %s %j and %s sound alike: %s', (lang, term, more, typed, isAlike) => {
+    const word = inLang(lang, term, more)
+    const heard = grade(word, typed, { others, rivals, askedBySound: true })
+    expect(heard).toMatchObject(isAlike ? { reason: 'homophone' } : { verdict: 'wrong' })
+    expect(grade(word, typed, { others, rivals }).verdict).toBe('wrong')
+  })
+})
+
+test.each<[string, boolean]>([
+  ['Köter', true],
+  ['Hunt', false],
+  ['Katze', false],
+  ['die Hund', false],
+])('for Hund, %s could be a synonym that the pool lacks: %s', (typed, couldBeSynonym) => {
+  const graded = grade(wordOf('Hund', { articles: ['der'] }), typed, { others: [wordOf('Katze')] })
+  expect(graded).toMatchObject({ verdict: 'wrong', couldBeSynonym })
 })
 
 describe('for any case', () => {

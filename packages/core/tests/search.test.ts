@@ -23,6 +23,12 @@ test.each<[string, Partial<Word>, string]>([
   ['図書館', { readings: ['としょかん'] }, '書'],
   ['図書館', { readings: ['としょかん'] }, 'ﾄｼｮ'],
   ['학교', {}, '하'],
+  ['학교', { romanized: 'hakgyo' }, 'hakg'],
+  ['молоко', { romanized: 'malakó' }, 'malako'],
+  ['عين', { romanized: 'ʿayn' }, 'ayn'],
+  ['学校', { lang: 'ja', romanized: 'gakkō' }, 'gakkou'],
+  ['地図', { lang: 'ja', romanized: 'chizu' }, 'tizu'],
+  ['essen', { prompt: 'eat' }, 'to eat'],
   ['绿色', { lang: 'zh', readings: ['lǜ sè'] }, 'lv4se4'],
   ['绿色', { lang: 'zh', readings: ['lǜ sè'] }, 'lu se'],
 ])('%s %j is found by %s', (term, more, query) => {
@@ -32,6 +38,28 @@ test.each<[string, Partial<Word>, string]>([
 test('exact matches come first, then prefixes, then parts', () => {
   const words = ['Rathaus', 'Haustür', 'Maus', 'Haus'].map((term) => wordOf(term, { prompt: '' }))
   expect(find(words, 'haus')).toEqual(['Haus', 'Haustür', 'Rathaus'])
+})
+
+test.each<[string, Word[]]>([
+  ['avô', [wordOf('avó'), wordOf('avô')]],
+  ['schon', [wordOf('schön'), wordOf('schon')]],
+  ...['mài', 'mai4'].map((query): [string, Word[]] => [
+    query,
+    [
+      wordOf('买', { lang: 'zh', readings: ['mǎi'] }),
+      wordOf('卖', { lang: 'zh', readings: ['mài'] }),
+    ],
+  ]),
+])('%s puts the word that is spelled just so first', (query, words) => {
+  expect(createSearch(words)(query)).toEqual([words[1], words[0]])
+})
+
+test('a kana is not found by the one without its dakuten', () => {
+  expect(find([wordOf('すし'), wordOf('すじ')], 'すし')).toEqual(['すし'])
+})
+
+test('an article alone finds no noun', () => {
+  expect(find([wordOf('Hund', { articles: ['der'] })], 'der ')).toEqual([])
 })
 
 test('symbols are text, never a pattern', () => {

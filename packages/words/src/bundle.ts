@@ -7,6 +7,7 @@ import {
   type Word,
   type WordSource,
 } from '@vocab/core'
+import { orderRoute } from './routeOrder'
 
 /** Lists are joined by `|`: flat rows of strings make the smallest bytecode and parse fastest. */
 export type BundleRow = [
@@ -35,14 +36,18 @@ export interface Bundle {
   categories: Category[]
   /** The name of the exam behind each source but `core`. */
   examNames: Record<string, string>
+  /** The lowest level of each route's exam. */
+  startLevels: Record<string, Level>
   rivals: string[]
   rows: BundleRow[]
 }
 
-export interface Pool extends Omit<Bundle, 'rows'> {
+export interface Pool extends Omit<Bundle, 'rows' | 'startLevels'> {
   nativeLang: LangCode
   words: Word[]
   byId: Map<string, Word>
+  /** A route's words in its own teaching order. A topic has none. */
+  routeOrder(categoryId: string): readonly Word[] | undefined
 }
 
 /** Most lists are empty or repeat, as articles and topics do, so equal ones are shared. */
@@ -55,8 +60,21 @@ function createListReader(): (joined: string) => readonly string[] {
   }
 }
 
+function createRouteOrder(words: Word[], startLevels: Bundle['startLevels']): Pool['routeOrder'] {
+  const levels = new Map(Object.entries(startLevels))
+  const orders = new Map<string, readonly Word[]>()
+  return (id) => {
+    const startLevel = levels.get(id)
+    if (startLevel === undefined) return undefined
+    const isInRoute = ({ categoryIds }: Word): boolean => categoryIds.includes(id)
+    const order = orders.get(id) ?? orderRoute(words.filter(isInRoute), startLevel)
+    orders.set(id, order)
+    return order
+  }
+}
+
 /** The target language's words, each with its prompt in the native language. */
-export function joinPair(native: Bundle, { rows, ...target }: Bundle): Pool {
+export function joinPair(native: Bundle, { rows, startLevels, ...target }: Bundle): Pool {
   const prompts = new Map<string, BundleRow>()
   for (const row of native.rows) prompts.set(row[0], row)
   const list = createListReader()
@@ -89,5 +107,7 @@ export function joinPair(native: Bundle, { rows, ...target }: Bundle): Pool {
       promptSynonyms: prompt[9],
     })
   }
-  return { ...target, nativeLang: native.lang, words: [...byId.values()], byId }
+  const words = [...byId.values()]
+  const routeOrder = createRouteOrder(words, startLevels)
+  return { ...target, nativeLang: native.lang, words, byId, routeOrder }
 }

@@ -55,11 +55,24 @@ function english({ term, fields }: Cell, pos: PartOfSpeech): string[] {
 const arabic = ({ term }: Cell, pos: PartOfSpeech): string[] =>
   pos === 'noun' && !term.includes(' ') && !term.startsWith('ال') ? ['ال'] : []
 
-export function articlesOf(lang: LangCode, cell: Cell, pos: PartOfSpeech): string[] {
+/** The partitive that goes with each definite singular. The plural ones are the indefinite. */
+const PARTITIVES: Partial<Record<LangCode, Record<string, string>>> = {
+  fr: { le: 'du', la: 'de la', "l'": "de l'" },
+  it: { il: 'del', lo: 'dello', la: 'della', "l'": "dell'" },
+}
+
+function plainArticlesOf(lang: LangCode, cell: Cell, pos: PartOfSpeech): string[] {
   const { art, g: genders = [] } = cell.fields
   if (art) return art.filter((article) => article !== 'none')
   if (lang === 'en') return english(cell, pos)
   if (lang === 'ar') return arabic(cell, pos)
   const byGender = ARTICLES_BY_GENDER[lang]?.(cell.term)
   return [...new Set(genders.flatMap((gender) => byGender?.[gender] ?? []))]
+}
+
+/** Every definite, indefinite and partitive article that fits, the usual one first. */
+export function articlesOf(lang: LangCode, cell: Cell, pos: PartOfSpeech): string[] {
+  const articles = plainArticlesOf(lang, cell, pos)
+  const partitives = articles.flatMap((article) => PARTITIVES[lang]?.[article] ?? [])
+  return [...new Set([...articles, ...partitives])]
 }

@@ -7,7 +7,6 @@ import {
   CELL_FIELDS,
   isGloss,
   synonymsOf,
-  readConcepts,
   readSectionCells,
   type Cell,
   type Concept,
@@ -28,7 +27,7 @@ const KANA = /^[ぁ-ゖァ-ヺー]+$/
 const PINYIN_SYLLABLES = /^[a-zāáǎàēéěèīíǐìōóǒòūúǔùüǖǘǚǜ ]+$/
 
 const HAN = /\p{sc=Han}/u
-const STRESS_AND_VOWELS = /[\u0301\u064B-\u0652\u0670]/g
+export const STRESS_AND_VOWELS = /[\u0301\u064B-\u0652\u0670]/g
 const ROMANIZED: LangCode[] = ['ru', 'el', 'ar', 'hi', 'ko', 'ja']
 const FORM_FIELDS = ['pl', 'fem', 'parts', 'pres', 'pair', 'mw', 'cite', 'forms', 'marked'] as const
 
@@ -143,11 +142,7 @@ const glossProblems = ({ term, fields }: Cell): string[] =>
   ])
 
 /** Everything that is wrong with one language's file in one section. */
-export function cellProblems(
-  lang: LangCode,
-  section: Section,
-  concepts: Concept[] = readConcepts(),
-): string[] {
+export function cellProblems(lang: LangCode, section: Section, concepts: Concept[]): string[] {
   const pending = new Map(
     concepts
       .filter((concept) => concept.section === section)

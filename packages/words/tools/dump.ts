@@ -1,4 +1,4 @@
-import { isLangCode, LANGUAGES, wordIdOf } from '@vocab/core'
+import { grammarNotesOf, isLangCode, LANGUAGES, wordIdOf } from '@vocab/core'
 import { createLexicon, gradeAnswer } from '@vocab/core/grading'
 import { createSearch } from '@vocab/core/search'
 import { joinPair } from '../src/bundle'
@@ -37,6 +37,9 @@ for (const word of words) {
     ...word,
     prompt: undefined,
     promptExample: undefined,
+    promptSynonyms: undefined,
+    inflection: undefined,
+    grammar: grammarNotesOf(word),
     translations: Object.fromEntries(translations.map((t) => [t.other, t.terms.get(word.id)])),
     rivals: rivalsById.get(word.id) ?? [],
   }

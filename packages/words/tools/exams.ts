@@ -13,8 +13,10 @@ export interface Route {
 export interface Exam {
   id: string
   name: string
-  /** The groups of exam concepts that it brings. No two exams of a language share a group. */
+  /** The groups of exam concepts that it is the source of. A group has one source in a language. */
   groups: string[]
+  /** Groups of another exam of the language that its routes teach too. */
+  sharedGroups?: string[]
   /** Where it has no word list: the topics that it tests. */
   topics?: Topic[]
   routes: Route[]
@@ -55,9 +57,16 @@ const WORK_AND_STUDY = ['charts', 'academic', 'office']
 
 export const EXAMS: Record<LangCode, Exam[]> = {
   en: [
-    exam('IELTS', ['charts', 'argument'], null, [route('IELTS', 'B1', 'C2', 'IELTS')]),
+    {
+      ...exam('IELTS', ['charts'], null, [route('IELTS', 'B1', 'C2', 'IELTS')]),
+      sharedGroups: ['argument'],
+    },
     exam('TOEFL', ['academic', 'instructions'], null, [route('TOEFL', 'B1', 'C2', 'TOEFL')]),
     exam('TOEIC', ['office', 'forms'], null, [route('TOEIC', 'A2', 'C1', 'TSL')]),
+    {
+      ...exam('YDS', ['argument'], [...STUDY, 'health'], [route('YDS', 'B2', 'C2')]),
+      sharedGroups: ['academic'],
+    },
   ],
   de: [
     exam('Goethe', ['instructions', 'argument'], GENERAL, inThreeBands('Goethe')),

@@ -27,6 +27,8 @@ export function groupBy<T>(items: T[], keysOf: (item: T) => string[]): Map<strin
 }
 
 export interface ListEntry {
+  /** As the list has it. */
+  text: string
   terms: string[]
   readings: string[]
   band: string
@@ -48,8 +50,8 @@ export const readExamLists = (dir: string, lang: LangCode): ListEntry[] =>
     .flatMap((name) => readTable(dir, `exams/${name}.tsv`))
     .map(([term = '', second = '', third = '']) =>
       lang === 'ja' || lang === 'zh'
-        ? { terms: variants(term), readings: variants(second), band: third }
-        : { terms: [term], readings: [], band: second },
+        ? { text: term, terms: variants(term), readings: variants(second), band: third }
+        : { text: term, terms: [term], readings: [], band: second },
     )
 
 /** The lists give a する verb as its noun. */
@@ -60,11 +62,15 @@ export function createListLookup(
   entries: ListEntry[],
   lang: LangCode,
 ): (cell: Cell) => ListEntry[] {
-  const byTerm = groupBy(entries, ({ terms }) => terms.map(withoutSuru))
-  return ({ term, fields: { alt = [], read = [term] } }) => {
-    const found = [term, ...alt].flatMap((form) => byTerm.get(withoutSuru(form)) ?? [])
-    if (lang !== 'ja') return found
-    const readings = read.map(withoutSuru)
-    return found.filter((entry) => entry.readings.some((r) => readings.includes(withoutSuru(r))))
+  const keyOf = (text: string): string => withoutSuru(text.toLowerCase())
+  const byTerm = groupBy(entries, ({ terms }) => terms.map(keyOf))
+  const listing = (forms: string[]): ListEntry[] =>
+    forms.flatMap((form) => byTerm.get(keyOf(form)) ?? [])
+  return ({ term, fields: { alt = [], cite = [], read = [] } }) => {
+    const found = listing([term, ...alt])
+    const readings = [term, ...alt, ...read].map(keyOf)
+    const isReadAlike = (entry: ListEntry): boolean =>
+      lang !== 'ja' || entry.readings.some((reading) => readings.includes(keyOf(reading)))
+    return [...found.filter(isReadAlike), ...listing(cite)]
   }
 }

@@ -45,8 +45,7 @@ function readRows(file: string): string[][] {
     .map((line) => line.split('|').map((column) => column.trim()))
 }
 
-/** All concepts, in the order of their files. */
-export const readConcepts = (): Concept[] =>
+const readConceptFiles = (): Concept[] =>
   SECTIONS.flatMap((section) =>
     readRows(`${section}/concepts.txt`).map(([id = '', pos, topics = '', level, owner, after]) => ({
       id,
@@ -58,6 +57,19 @@ export const readConcepts = (): Concept[] =>
       after,
     })),
   )
+
+/** All concepts, in teaching order: a language's own word follows the concept that it names. */
+export function readConcepts(): Concept[] {
+  const concepts = readConceptFiles()
+  const own = concepts.filter(({ after }) => after !== undefined)
+  const withFollowers = (concept: Concept): Concept[] => [
+    concept,
+    ...own.filter(({ after }) => after === concept.id).flatMap(withFollowers),
+  ]
+  const shared = concepts.filter(({ after }) => after === undefined)
+  // One that follows nothing known stays at the end, for the checks to report.
+  return [...new Set([...shared.flatMap(withFollowers), ...own])]
+}
 
 function parseField(field: string): [string, string[]] {
   const [name = '', ...value] = field.split(':')
@@ -88,9 +100,34 @@ export const synonymsOf = ({ fields }: Cell): { term: string; readings: string[]
 export const isGloss = (lang: LangCode, { owner }: Concept): boolean =>
   owner !== undefined && owner !== lang
 
+/** The cells that are words of the language and no glosses, in teaching order. */
+export function readWordCells(lang: LangCode): Cell[] {
+  const cells = readCells(lang)
+  return readConcepts().flatMap((concept) =>
+    isGloss(lang, concept) ? [] : (cells.get(concept.id) ?? []),
+  )
+}
+
 export const readRivals = (lang: LangCode): string[] =>
   readRows(`rivals/${lang}.txt`).map(([rival = '']) => rival)
 
 /** For each concept, the bands of the language's exam lists that hold its term. */
 export const readBands = (lang: LangCode): Map<string, string[]> =>
   new Map(readRows(`bands/${lang}.txt`).map(([id = '', bands = '']) => [id, splitList(bands)]))
+
+/** For each route with a published list, how much of it the route teaches. */
+export const readCoverage = (lang: LangCode): Map<string, { taught: number; listed: number }> =>
+  new Map(
+    readRows('bands/coverage.txt')
+      .filter(([language]) => language === lang)
+      .map(([, id = '', taught, listed]) => [
+        id,
+        { taught: Number(taught), listed: Number(listed) },
+      ]),
+  )
+
+/** The entries of a published list that are no word to teach. */
+export const readNotTaught = (list: string): string[] =>
+  readRows('not-taught.txt')
+    .filter(([name]) => name === list)
+    .map(([, entry = '']) => entry)

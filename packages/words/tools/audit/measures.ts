@@ -1,23 +1,25 @@
 import { existsSync } from 'node:fs'
 import { toHiragana, withoutMarks, type LangCode } from '@vocab/core'
+import { knownFormsOf } from '@vocab/core/grading'
+import { shuffle } from '../../../core/src/random'
+import { joinPair } from '../../src/bundle'
+import { STRESS_AND_VOWELS } from '../cellProblems'
 import { ARTICLES_BY_GENDER } from '../articles'
 import { compile } from '../compile'
 import { LEVELS_BY_BAND } from '../exams'
 import { createListLookup, groupBy, readExamLists, readTable, withoutSuru } from '../reference'
-import { readCells, readConcepts, type Cell } from '../source'
+import { readCells, readConcepts, readWordCells, type Cell } from '../source'
 import { findUnknownTerms, foldHindi, readEdict } from './spelling'
 
 /** One entry for everything that could be checked: null where it agrees, or else the miss. */
 export type Findings = (string | null)[]
 type Measure = (lang: LangCode, dir: string) => Findings
 
-const cellsOf = (lang: LangCode): Cell[] => [...readCells(lang).values()]
-
 const finding = (cell: Cell, agrees: boolean, detail = ''): string | null =>
   agrees ? null : `${cell.id} | ${cell.term} | ${detail}`
 
 const spelling: Measure = (lang) => {
-  const cells = cellsOf(lang)
+  const cells = readWordCells(lang)
   const unknown = findUnknownTerms(
     lang,
     cells.map(({ term }) => term),
@@ -58,7 +60,7 @@ const translation: Measure = (lang, dir) => {
 const gender: Measure = (lang, dir) => {
   if (!(lang in ARTICLES_BY_GENDER) || !existsSync(`${dir}/gender/${lang}.tsv`)) return []
   const listed = new Map(readTable(dir, `gender/${lang}.tsv`).map(([noun, g]) => [noun, g]))
-  return cellsOf(lang).flatMap((cell) => {
+  return readWordCells(lang).flatMap((cell) => {
     const given = listed.get(cell.term)
     const own = cell.fields.g?.filter((g) => !g.endsWith('pl')) ?? []
     if (given === undefined || own.length === 0) return []
@@ -79,7 +81,7 @@ const reading: Measure = (lang, dir) => {
   const listed = readingsByTerm(lang, dir)
   const fold = (text: string): string =>
     withoutSuru(toHiragana(text.toLowerCase())).replace(/[ ']/g, '')
-  return cellsOf(lang).flatMap((cell) => {
+  return readWordCells(lang).flatMap((cell) => {
     const given = listed.get(withoutSuru(cell.term))
     const own = cell.fields.read?.map(fold)
     if (!given || !own) return []
@@ -93,22 +95,32 @@ const level: Measure = (lang, dir) => {
   if (!levelsByBand) return []
   const lookUp = createListLookup(readExamLists(dir, lang), lang)
   const levels = new Map(compile(lang).rows.map((row) => [row[0], row[4]]))
-  return cellsOf(lang).flatMap((cell) => {
+  return readWordCells(lang).flatMap((cell) => {
     const given = lookUp(cell).flatMap(({ band }) => levelsByBand[band] ?? [])
-    const agrees = given.some((listed) => listed === levels.get(cell.id))
-    return given.length === 0 ? [] : [finding(cell, agrees, given.join())]
+    const own = levels.get(cell.id)
+    const agrees = given.some((listed) => listed === own)
+    return given.length === 0 ? [] : [finding(cell, agrees, `${own}, listed as ${given.join()}`)]
   })
 }
 
-const BEGINNER_BANDS: Partial<Record<LangCode, string[]>> = { zh: ['1', '2'], ja: ['N5'] }
+const FORMS_SAMPLED_PER_WORD = 3
 
-/** How much of HSK 1–2 and JLPT N5 the pool teaches. Only affixes, marked ～, are left out. */
-const coverage: Measure = (lang, dir) => {
-  const entries = readExamLists(dir, lang).filter(
-    ({ band, terms }) => BEGINNER_BANDS[lang]?.includes(band) && !/[～〜~]/.test(terms.join()),
+/** A seeded sample of the forms that the grader spares. Japanese and Chinese have no checker for them. */
+const forms: Measure = (lang) => {
+  if (lang === 'ja' || lang === 'zh') return []
+  const bundle = compile(lang)
+  const sample = joinPair(bundle, bundle)
+    .words.filter(({ level }) => level <= 'A2')
+    .flatMap((word) => {
+      const { cited, other } = knownFormsOf({ ...word, accepted: [] })
+      const drawn = shuffle([...cited, ...other], word.id).slice(0, FORMS_SAMPLED_PER_WORD)
+      return drawn.map((form) => ({ id: word.id, form: form.replace(STRESS_AND_VOWELS, '') }))
+    })
+  const unknown = findUnknownTerms(
+    lang,
+    sample.map(({ form }) => form),
   )
-  const taught = new Set(cellsOf(lang).flatMap(createListLookup(entries, lang)))
-  return entries.map((entry) => (taught.has(entry) ? null : entry.terms.join('; ')))
+  return sample.map(({ id, form }) => (unknown.has(form) ? `${id} | ${form}` : null))
 }
 
-export const MEASURES = { spelling, translation, gender, reading, level, coverage }
+export const MEASURES = { spelling, translation, gender, reading, level, forms }
