@@ -24,8 +24,8 @@ module.exports = {
       testEnvironment: 'node',
       testMatch: ['<rootDir>/(packages/*|server)/tests/**/*.test.ts'],
       transform: { '\\.[jt]s$': ['babel-jest', { configFile: './mobile/babel.config.js' }] },
-      // jose ships as ES modules only.
-      transformIgnorePatterns: ['/node_modules/(?!jose/)'],
+      // These ship as ES modules only.
+      transformIgnorePatterns: ['/node_modules/(?!(jose|koroman)/)'],
     },
     phone('ios'),
     phone('android'),
