@@ -1,4 +1,4 @@
-import { isLangCode, LANGUAGES, wordIdOf } from '@vocab/core'
+import { grammarNotesOf, isLangCode, LANGUAGES, wordIdOf } from '@vocab/core'
 import { createLexicon, gradeAnswer } from '@vocab/core/grading'
 import { createSearch } from '@vocab/core/search'
 import { joinPair } from '../src/bundle'
@@ -19,7 +19,7 @@ const translations = LANGUAGES.filter((other) => other !== lang).map((other) => 
 
 // Search forgives more than grading does, so it finds every word that a spelling could rival.
 const search = createSearch(words)
-const lexicon = createLexicon(lang, words, rivals)
+const lexicon = createLexicon({ lang, words, rivals })
 const rivalsById = new Map<string, string[]>()
 for (const spelling of new Set([...rivals, ...words.flatMap((w) => [w.term, ...w.accepted])])) {
   for (const word of search(spelling)) {
@@ -37,6 +37,9 @@ for (const word of words) {
     ...word,
     prompt: undefined,
     promptExample: undefined,
+    promptSynonyms: undefined,
+    inflection: undefined,
+    grammar: grammarNotesOf(word),
     translations: Object.fromEntries(translations.map((t) => [t.other, t.terms.get(word.id)])),
     rivals: rivalsById.get(word.id) ?? [],
   }

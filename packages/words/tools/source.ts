@@ -5,7 +5,7 @@ import { LEVELS, type LangCode, type Level, type PartOfSpeech } from '@vocab/cor
 /** Tools run from the repository's root, as npm scripts and tests do. */
 export const SOURCE_DIR = path.resolve('packages/words/source')
 
-export const SECTIONS = [...LEVELS, 'exam'] as const
+export const SECTIONS = [...LEVELS, 'exam', 'own'] as const
 export type Section = (typeof SECTIONS)[number]
 
 export interface Concept {
@@ -15,9 +15,16 @@ export interface Concept {
   level: Level
   /** Topics, or for an exam concept its one exam group. */
   topics: string[]
+  /** For a word that one language alone has: that language, and the concept that it follows. */
+  owner?: LangCode
+  after?: string
 }
 
-export const CELL_FIELDS = ['alt', 'syn', 'read', 'g', 'art', 'level'] as const
+// prettier-ignore
+export const CELL_FIELDS = [
+  'alt', 'syn', 'read', 'g', 'art', 'level', 'pl', 'fem', 'parts', 'pres', 'asp', 'pair', 'mw',
+  'class', 'cite', 'forms', 'marked', 'rom',
+] as const
 
 export interface Cell {
   id: string
@@ -38,17 +45,31 @@ function readRows(file: string): string[][] {
     .map((line) => line.split('|').map((column) => column.trim()))
 }
 
-/** All concepts, in teaching order. */
-export const readConcepts = (): Concept[] =>
+const readConceptFiles = (): Concept[] =>
   SECTIONS.flatMap((section) =>
-    readRows(`${section}/concepts.txt`).map(([id = '', pos, topics = '', level]) => ({
+    readRows(`${section}/concepts.txt`).map(([id = '', pos, topics = '', level, owner, after]) => ({
       id,
       section,
       pos: pos as PartOfSpeech,
       level: (level ?? section) as Level,
       topics: splitList(topics),
+      owner: owner as LangCode | undefined,
+      after,
     })),
   )
+
+/** All concepts, in teaching order: a language's own word follows the concept that it names. */
+export function readConcepts(): Concept[] {
+  const concepts = readConceptFiles()
+  const own = concepts.filter(({ after }) => after !== undefined)
+  const withFollowers = (concept: Concept): Concept[] => [
+    concept,
+    ...own.filter(({ after }) => after === concept.id).flatMap(withFollowers),
+  ]
+  const shared = concepts.filter(({ after }) => after === undefined)
+  // One that follows nothing known stays at the end, for the checks to report.
+  return [...new Set([...shared.flatMap(withFollowers), ...own])]
+}
 
 function parseField(field: string): [string, string[]] {
   const [name = '', ...value] = field.split(':')
@@ -68,9 +89,45 @@ export const readCells = (lang: LangCode): Map<string, Cell> =>
     SECTIONS.flatMap((section) => readSectionCells(lang, section)).map((cell) => [cell.id, cell]),
   )
 
+/** A synonym in Japanese or Chinese carries its readings: `友人=ゆうじん`. */
+export const synonymsOf = ({ fields }: Cell): { term: string; readings: string[] }[] =>
+  (fields.syn ?? []).map((entry) => {
+    const [term = '', ...readings] = entry.split('=').map((part) => part.trim())
+    return { term, readings }
+  })
+
+/** Whether the language's cell is only a gloss of another language's own word. */
+export const isGloss = (lang: LangCode, { owner }: Concept): boolean =>
+  owner !== undefined && owner !== lang
+
+/** The cells that are words of the language and no glosses, in teaching order. */
+export function readWordCells(lang: LangCode): Cell[] {
+  const cells = readCells(lang)
+  return readConcepts().flatMap((concept) =>
+    isGloss(lang, concept) ? [] : (cells.get(concept.id) ?? []),
+  )
+}
+
 export const readRivals = (lang: LangCode): string[] =>
   readRows(`rivals/${lang}.txt`).map(([rival = '']) => rival)
 
 /** For each concept, the bands of the language's exam lists that hold its term. */
 export const readBands = (lang: LangCode): Map<string, string[]> =>
   new Map(readRows(`bands/${lang}.txt`).map(([id = '', bands = '']) => [id, splitList(bands)]))
+
+/** For each route with a published list, how much of it the route teaches. */
+export const readCoverage = (lang: LangCode): Map<string, { taught: number; listed: number }> =>
+  new Map(
+    readRows('bands/coverage.txt')
+      .filter(([language]) => language === lang)
+      .map(([, id = '', taught, listed]) => [
+        id,
+        { taught: Number(taught), listed: Number(listed) },
+      ]),
+  )
+
+/** The entries of a published list that are no word to teach. */
+export const readNotTaught = (list: string): string[] =>
+  readRows('not-taught.txt')
+    .filter(([name]) => name === list)
+    .map(([, entry = '']) => entry)
