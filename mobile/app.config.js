@@ -1,5 +1,5 @@
 require('tsx/cjs')
-const { colors } = require('../packages/theme/src')
+const { palettes } = require('../packages/theme/src')
 const { version } = require('../package.json')
 const buildSettings = require('./buildSettings')
 
@@ -12,14 +12,14 @@ module.exports = {
   // Google sends a phone's sign-in back to a scheme named after the app id.
   scheme: ['vocabularypractice', APP_ID],
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
+  userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
     buildNumber: '1',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
-    infoPlist: { CFBundleDisplayName: 'Vocabulary' },
+    infoPlist: { CFBundleDisplayName: 'Vocabulary', RCTAsyncStorageExcludeFromBackup: false },
   },
   android: {
     package: APP_ID,
@@ -27,7 +27,7 @@ module.exports = {
     softwareKeyboardLayoutMode: 'resize',
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
-      backgroundColor: colors.primary,
+      backgroundColor: palettes.light['primary-bright'],
     },
     // Expo's template asks for these. The app needs only the network and vibration.
     blockedPermissions: [
@@ -38,14 +38,15 @@ module.exports = {
       'android.permission.USE_FINGERPRINT',
     ],
   },
-  web: { output: 'single', favicon: './assets/logo.png', themeColor: colors.page },
+  web: { output: 'single', favicon: './assets/logo.png', themeColor: palettes.light.page },
   plugins: [
     ['expo-router', { sitemap: false }],
     'expo-localization',
-    ['expo-secure-store', { faceIDPermission: false }],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    './plugins/withBackupRules',
     [
       'expo-splash-screen',
-      { image: './assets/logo.png', imageWidth: 120, backgroundColor: colors.page },
+      { image: './assets/logo.png', imageWidth: 120, backgroundColor: palettes.light.page, dark: { backgroundColor: palettes.dark.page } },
     ],
   ],
   experiments: { typedRoutes: true },

@@ -6,6 +6,7 @@
   html {
     font-family:
       -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif;
+    background-color: var(--color-page);
   }
 
   .box {
@@ -35,5 +36,76 @@
     min-width: 0;
     white-space: pre-wrap;
     overflow-wrap: break-word;
+  }
+}
+
+/* Phones take nothing from here. */
+@supports (display: grid) {
+  .glyph {
+    flex-shrink: 0;
+    width: 1.25em;
+    font-family: icons;
+    font-weight: 400;
+    line-height: 1.25;
+    text-align: center;
+  }
+
+  .glyph::before {
+    content: attr(data-glyph);
+  }
+
+  .span.unscaled {
+    font-size: 12px;
+    line-height: 16px;
+  }
+
+  [data-held='buttons'] .guarded,
+  [data-held='everything'] .guarded,
+  [data-held='everything'] .instant {
+    pointer-events: none;
+  }
+
+  .key > * {
+    pointer-events: none;
+  }
+
+  .key:active > * {
+    transform: translateY(2px);
+  }
+
+  .key[data-next] > * {
+    outline: 3px solid var(--color-select-edge);
+    outline-offset: -2px;
+  }
+
+  button {
+    touch-action: manipulation;
+  }
+
+  @media (prefers-reduced-motion: no-preference) {
+    .appear-pop {
+      animation: pop theme('transitionDuration.usual') ease-out;
+    }
+    .appear-shake {
+      animation: shake theme('transitionDuration.usual') ease-out;
+    }
+    .appear-rise {
+      animation: rise theme('transitionDuration.slow') ease-out;
+    }
+  }
+
+  @keyframes pop {
+    0% { transform: scale(0.8); }
+    50% { transform: scale(1.06); }
+  }
+
+  @keyframes shake {
+    25% { transform: translateX(-5px); }
+    50% { transform: translateX(5px); }
+    75% { transform: translateX(-3px); }
+  }
+
+  @keyframes rise {
+    0% { transform: translateY(12px); }
   }
 }

@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises'
 import path from 'node:path'
 import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
-import { colors } from '@vocab/theme'
+import { palettes } from '@vocab/theme'
 import { generateSW } from 'workbox-build'
 import { expoExport } from './expo'
 
@@ -14,8 +14,8 @@ const MANIFEST = {
   short_name: 'Vocabulary',
   start_url: '/',
   display: 'standalone',
-  background_color: colors.page,
-  theme_color: colors.page,
+  background_color: palettes.light.page,
+  theme_color: palettes.light.page,
   icons: [192, 512].flatMap((size) =>
     ['any', 'maskable'].map((purpose) => ({
       src: `/icon-${size}.png`,

@@ -2,43 +2,40 @@ import type { ReactElement, ReactNode } from 'react'
 import { Icon, type IconName } from './Icon'
 import { Label } from './Label'
 import { Box } from './primitives'
-import type { Writing } from './writing'
 
 interface BannerProps {
   icon: IconName
   title: string
-  titleWriting?: Writing
   subtitle?: string
+  /** Small words above the title. */
+  eyebrow?: string
+  titleTestID?: string
   children?: ReactNode
 }
 
-export function Banner({
-  icon,
-  title,
-  titleWriting,
-  subtitle,
-  children,
-}: BannerProps): ReactElement {
+const BESIDE_THE_TITLE = 128
+
+export function Banner(props: BannerProps): ReactElement {
+  const { icon, title, subtitle, eyebrow, titleTestID, children } = props
   return (
-    <Box className="gap-4 overflow-hidden rounded-lg border-b-[5px] border-primary-edge bg-primary p-4">
-      <Box className="absolute -top-12 end-0 h-32 w-32 rounded-pill bg-surface opacity-20" />
-      <Box className="absolute -bottom-16 start-0 h-24 w-24 rounded-pill bg-surface opacity-20" />
+    <Box className="gap-3 overflow-hidden rounded-lg border-b-[5px] border-primary-edge bg-primary p-4">
+      <Box className="absolute -end-6 -top-16 h-40 w-40 rounded-pill bg-primary-edge opacity-30" />
+      <Box className="absolute -bottom-16 -start-4 h-32 w-32 rounded-pill bg-primary-edge opacity-30" />
       <Box className="flex-row items-center gap-3">
-        <Box className="h-14 w-14 items-center justify-center rounded-md bg-surface">
-          <Icon name={icon} color="primary-ink" size={24} />
+        <Box className="h-12 w-12 items-center justify-center rounded-md bg-on-fill">
+          <Icon name={icon} color="primary" size={22} />
         </Box>
         <Box className="flex-1 items-start">
-          <Label
-            kind="title"
-            color="on-primary"
-            writing={titleWriting}
-            role="heading"
-            aria-level={1}
-          >
+          {eyebrow !== undefined && (
+            <Label kind="caption" color="on-fill">
+              {eyebrow}
+            </Label>
+          )}
+          <Label kind="title" color="on-fill" role="heading" aria-level={1} testID={titleTestID} fits={title} margins={BESIDE_THE_TITLE}>
             {title}
           </Label>
           {subtitle !== undefined && (
-            <Label kind="note" color="on-primary">
+            <Label kind="note" color="on-fill">
               {subtitle}
             </Label>
           )}

@@ -16,6 +16,8 @@ interface ButtonProps extends TouchProps {
   square?: boolean
 }
 
+const BESIDE_THE_LABEL = 112
+
 export const Button = memo(function Button(props: ButtonProps): ReactElement {
   const { label, tone = 'primary', icon, writing, small, square, className = '', ...touch } = props
   const { box, ink } = TONES[touch.disabled ? 'muted' : tone]
@@ -33,6 +35,8 @@ export const Button = memo(function Button(props: ButtonProps): ReactElement {
             kind={small ? 'note' : 'strong'}
             color={ink}
             writing={writing}
+            fits={label}
+            margins={BESIDE_THE_LABEL}
             className="text-center"
           >
             {label}

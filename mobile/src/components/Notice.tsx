@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react'
 import { Icon, type IconName } from './Icon'
 import { Label } from './Label'
+import { LiveRegion } from './LiveRegion'
 import { Box } from './primitives'
-import { Spoken } from './Spoken'
 import { TONES } from './tones'
 
 const ICONS = {
@@ -26,7 +26,7 @@ export function Notice({ message, tone = 'danger', testID, children }: NoticePro
       testID={testID}
       className={`flex-row flex-wrap items-center justify-end gap-2 rounded-md border-2 px-3 py-2 ${box}`}
     >
-      <Spoken
+      <LiveRegion
         role="alert"
         says={message}
         className="shrink grow basis-40 flex-row items-center gap-2"
@@ -35,7 +35,7 @@ export function Notice({ message, tone = 'danger', testID, children }: NoticePro
         <Label kind="note" color={ink}>
           {message}
         </Label>
-      </Spoken>
+      </LiveRegion>
       {children}
     </Box>
   )

@@ -1,7 +1,9 @@
+import { useIsFocused } from 'expo-router'
 import type { ReactElement, ReactNode } from 'react'
 import { ScrollView } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { AboveKeyboard } from './AboveKeyboard'
+import { useHoldOnChange } from './pressGuard'
 import { Box } from './primitives'
 
 interface PageProps {
@@ -17,6 +19,7 @@ interface PageProps {
 
 export function Page({ header, footer, fixed, inTabs, testID, children }: PageProps): ReactElement {
   const { bottom } = useSafeAreaInsets()
+  useHoldOnChange('everything', useIsFocused())
   return (
     <Box testID={testID} className="flex-1 bg-page" style={{ paddingBottom: inTabs ? 0 : bottom }}>
       <AboveKeyboard>

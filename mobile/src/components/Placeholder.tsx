@@ -1,9 +1,9 @@
-import { colors } from '@vocab/theme'
 import type { ReactElement, ReactNode } from 'react'
 import { ActivityIndicator } from 'react-native'
 import { Icon, type IconName } from './Icon'
 import { Label } from './Label'
 import { Box } from './primitives'
+import { usePalette } from './usePalette'
 
 interface PlaceholderProps {
   icon: IconName
@@ -42,8 +42,9 @@ export function Placeholder({
 
 export function Waiting({ label }: { label: string }): ReactElement {
   return (
-    <Box className="flex-1 justify-center bg-page">
-      <ActivityIndicator aria-label={label} size="large" color={colors['primary-edge']} />
+    <Box className="flex-1 items-center justify-center gap-3 bg-page">
+      <ActivityIndicator accessible accessibilityLabel={label} size="large" color={usePalette()['primary-bright']} />
+      <Label aria-hidden color="ink-soft">{label}</Label>
     </Box>
   )
 }

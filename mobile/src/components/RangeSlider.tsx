@@ -1,7 +1,7 @@
 import Slider from '@react-native-community/slider'
-import { colors } from '@vocab/theme'
 import type { ReactElement } from 'react'
 import { Directed } from './Directed'
+import { usePalette } from './usePalette'
 import { useWriting } from './writing'
 
 interface RangeSliderProps {
@@ -17,6 +17,7 @@ interface RangeSliderProps {
 export function RangeSlider(props: RangeSliderProps): ReactElement {
   const { label, testID, value, min, max, onChange } = props
   const mirrored = useWriting().dir === 'rtl'
+  const colors = usePalette()
   const forward = mirrored ? -1 : 1
 
   function moveByKey(event: KeyboardEvent): void {
@@ -40,6 +41,7 @@ export function RangeSlider(props: RangeSliderProps): ReactElement {
       <Slider
         testID={testID}
         aria-label={label}
+        accessibilityLabel={label}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={value}

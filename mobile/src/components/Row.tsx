@@ -14,6 +14,8 @@ interface RowProps extends Omit<TouchProps, 'children'> {
   trailing?: ReactNode
 }
 
+const BESIDE_THE_TITLE = 180
+
 /** A line of a menu, which leads somewhere unless `trailing` says otherwise. */
 export function Row(props: RowProps): ReactElement {
   const { icon, tone = 'select', title, detail, badge, trailing, ...touch } = props
@@ -24,7 +26,7 @@ export function Row(props: RowProps): ReactElement {
       </Box>
       <Box className="flex-1">
         <Box className="flex-row flex-wrap items-center gap-x-2">
-          <Label kind="strong">{title}</Label>
+          <Label kind="strong" fits={title} margins={BESIDE_THE_TITLE}>{title}</Label>
           {badge}
         </Box>
         {detail !== undefined && (
@@ -45,7 +47,7 @@ interface SwitchRowProps extends Omit<RowProps, 'onPress' | 'trailing'> {
 
 /** The whole line is the switch, so that it is an easy target. */
 export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactElement {
-  const track = value ? 'items-end bg-select-edge' : 'items-start bg-outline'
+  const track = value ? 'items-end bg-select' : 'items-start bg-outline'
   return (
     <Row
       role="switch"
@@ -53,7 +55,7 @@ export function SwitchRow({ value, onChange, ...row }: SwitchRowProps): ReactEle
       onPress={() => onChange(!value)}
       trailing={
         <Box className={`w-12 rounded-pill p-1 ${track}`}>
-          <Box className="h-5 w-5 rounded-pill bg-surface" />
+          <Box className="h-5 w-5 rounded-pill bg-on-fill" />
         </Box>
       }
       {...row}

@@ -5,7 +5,7 @@ import { Touch } from './Touch'
 
 interface SegmentedProps<T> {
   label: string
-  options: { value: T; label: string; testID?: string }[]
+  options: { value: T; label: string; testID?: string; disabled?: boolean }[]
   value: T
   onChange: (value: T) => unknown
 }
@@ -25,10 +25,11 @@ export function Segmented<T>({ label, options, value, onChange }: SegmentedProps
             role="radio"
             aria-checked={selected}
             testID={option.testID}
+            disabled={option.disabled}
             onPress={() => onChange(option.value)}
-            className={`min-h-11 flex-1 items-center justify-center rounded-pill active:opacity-70 ${selected ? 'bg-select' : 'bg-surface'}`}
+            className={`min-h-11 flex-1 items-center justify-center rounded-pill active:opacity-70 ${selected ? 'bg-select' : 'bg-surface'} ${option.disabled ? 'opacity-40' : ''}`}
           >
-            <Label kind="strong" color={selected ? 'ink' : 'ink-soft'}>
+            <Label kind="strong" color={selected ? 'on-fill' : 'ink-soft'}>
               {option.label}
             </Label>
           </Touch>

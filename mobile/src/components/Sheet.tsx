@@ -3,6 +3,8 @@ import { Modal, ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Directed } from './Directed'
 import { Label } from './Label'
+import { useHoldOnChange } from './pressGuard'
+import { usePress } from './usePress'
 import { useReducedMotion } from './useReducedMotion'
 import { useWriting } from './writing'
 
@@ -16,6 +18,8 @@ interface SheetProps {
 
 export function Sheet({ title, onClose, footer, children }: SheetProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets()
+  const backdrop = usePress({ onPress: onClose })
+  useHoldOnChange('everything', title)
   return (
     <Modal
       transparent
@@ -26,16 +30,18 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
     >
       <Directed dir={useWriting().dir} className="flex-1 items-center justify-end">
         <View
-          className="absolute inset-0 bg-ink opacity-50"
-          onStartShouldSetResponder={() => true}
-          onResponderRelease={onClose}
+          className="absolute inset-0 bg-scrim opacity-50"
+          onStartShouldSetResponder={backdrop.isAllowed}
+          onResponderRelease={backdrop.press}
         />
+        {/* A browser's focus starts here, and not on a button that discards something. */}
         <View
-          className="w-full max-w-column shrink rounded-t-xl bg-surface"
+          tabIndex={-1}
+          className="w-full max-w-column shrink rounded-t-xl bg-surface web:outline-none"
           style={{ marginTop: top + 24, paddingBottom: bottom }}
         >
           <ScrollView contentContainerClassName="gap-3 p-5">
-            <Label kind="title" role="heading" aria-level={2}>
+            <Label kind="title" role="heading" aria-level={2} fits={title} margins={40}>
               {title}
             </Label>
             {children}

@@ -1,6 +1,8 @@
 import { useEffect, type ReactElement } from 'react'
+import { Icon } from './Icon'
 import { Label } from './Label'
-import { Spoken } from './Spoken'
+import { LiveRegion } from './LiveRegion'
+import { useHoldOnChange } from './pressGuard'
 import { Touch } from './Touch'
 
 interface SnackbarProps {
@@ -8,32 +10,40 @@ interface SnackbarProps {
   action: { label: string; testID: string; onPress: () => unknown }
   durationMs: number
   onTimeUp: () => unknown
+  /** Where there is no room for a line of its own. The message is still read out. */
+  actionOnly?: boolean
 }
 
-export function Snackbar({ message, action, durationMs, onTimeUp }: SnackbarProps): ReactElement {
+export function Snackbar(props: SnackbarProps): ReactElement {
+  const { message, action, durationMs, onTimeUp, actionOnly } = props
+  useHoldOnChange('buttons')
   useEffect(() => {
     const timer = setTimeout(onTimeUp, durationMs)
     return () => clearTimeout(timer)
   }, [durationMs, onTimeUp])
 
   return (
-    <Spoken
+    <LiveRegion
       role="alert"
       says={message}
-      className="flex-row items-center justify-between rounded-md bg-ink ps-4"
+      className={`flex-row items-center justify-between rounded-md bg-ink ${actionOnly ? '' : 'ps-4'}`}
     >
-      <Label kind="note" color="surface">
-        {message}
-      </Label>
+      {!actionOnly && (
+        <Label kind="note" color="surface">
+          {message}
+        </Label>
+      )}
       <Touch
         testID={action.testID}
+        aria-label={actionOnly ? `${action.label}: ${message}` : undefined}
         onPress={action.onPress}
-        className="min-h-11 justify-center px-4 active:opacity-70"
+        className="min-h-11 flex-row items-center gap-1.5 px-3 active:opacity-70"
       >
-        <Label kind="strong" color="surface" className="underline">
+        <Icon name="rotate-left" color="surface" size={12} />
+        <Label kind="note" color="surface" className="underline">
           {action.label}
         </Label>
       </Touch>
-    </Spoken>
+    </LiveRegion>
   )
 }

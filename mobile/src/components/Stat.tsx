@@ -18,7 +18,7 @@ export function Stat({ value, label, color, testID }: StatProps): ReactElement {
       <Label kind="title" color={color} testID={testID}>
         {value}
       </Label>
-      <Label kind="caption" color="ink-soft" className="text-center">
+      <Label kind="caption" color="ink-soft" fits={label} className="text-center">
         {label}
       </Label>
     </Box>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react'
 import { Button } from './Button'
 import { Label } from './Label'
+import { LiveRegion } from './LiveRegion'
 import { Box } from './primitives'
 
 interface StepperProps {
@@ -17,22 +18,23 @@ export function Stepper({ testID, shownValue, less, more, onStep }: StepperProps
     <Box className="flex-row items-center">
       <Button
         square
+        instant
         tone="plain"
         icon="minus"
         testID={`${testID}-less`}
         onPress={() => onStep(-1)}
         {...less}
       />
-      <Label
+      <LiveRegion says={shownValue}><Label
         kind="heading"
-        aria-live="polite"
         testID={`${testID}-value`}
         className="min-w-10 px-1 text-center"
       >
         {shownValue}
-      </Label>
+      </Label></LiveRegion>
       <Button
         square
+        instant
         tone="plain"
         icon="plus"
         testID={`${testID}-more`}

@@ -1,5 +1,6 @@
-import type { ReactElement, ReactNode, Ref } from 'react'
+import { useRef, type ReactElement, type ReactNode, type Ref } from 'react'
 import { Pressable, type View, type ViewProps } from 'react-native'
+import { usePress } from './usePress'
 
 export interface TouchProps extends Pick<
   ViewProps,
@@ -7,12 +8,26 @@ export interface TouchProps extends Pick<
 > {
   onPress: () => unknown
   disabled?: boolean
+  /** For keys and steppers, which are pressed in quick runs. */
+  instant?: boolean
   className?: string
   ref?: Ref<View>
   children?: ReactNode
 }
 
 /** Anything that can be tapped. */
-export function Touch({ onPress, role = 'button', ...props }: TouchProps): ReactElement {
-  return <Pressable role={role} onPress={() => void onPress()} {...props} />
+export function Touch({ onPress, instant, role = 'button', ...props }: TouchProps): ReactElement {
+  const { isAllowed, press } = usePress({ onPress, instant, role })
+  const beganTooSoon = useRef(false)
+  return (
+    <Pressable
+      role={role}
+      onPressIn={() => (beganTooSoon.current = !isAllowed())}
+      onPress={() => {
+        if (!beganTooSoon.current) press()
+        beganTooSoon.current = false
+      }}
+      {...props}
+    />
+  )
 }

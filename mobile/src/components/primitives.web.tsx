@@ -6,9 +6,12 @@ import type { HTMLAttributes, ReactElement } from 'react'
 interface PrimitiveProps extends HTMLAttributes<HTMLElement> {
   testID?: string
   accessible?: boolean
+  collapsable?: boolean
   accessibilityLanguage?: string
+  /** Only captions set it, in places that cannot grow. */
   maxFontSizeMultiplier?: number
   numberOfLines?: 2
+  allowFontScaling?: false
 }
 
 /* eslint-disable @typescript-eslint/no-unused-vars -- the phone's props must not reach the DOM */
@@ -17,6 +20,7 @@ export function Box({
   testID,
   className = '',
   accessible,
+  collapsable,
   ...props
 }: PrimitiveProps): ReactElement {
   return <div data-testid={testID} className={`box ${className}`} {...props} />
@@ -27,10 +31,12 @@ export function Span(all: PrimitiveProps): ReactElement {
     testID,
     className = '',
     numberOfLines,
+    allowFontScaling,
     accessibilityLanguage,
     maxFontSizeMultiplier,
     ...props
   } = all
   const clamp = numberOfLines ? 'line-clamp-2' : ''
-  return <span data-testid={testID} className={`span ${clamp} ${className}`} {...props} />
+  const unscaled = maxFontSizeMultiplier ? 'unscaled' : ''
+  return <span data-testid={testID} className={`span ${clamp} ${unscaled} ${className}`} {...props} />
 }

@@ -1,7 +1,8 @@
 import type { LangCode } from '@vocab/core'
-import english from './catalogues/en.json'
+import translated from './catalogues/en.json'
+import account from './pending/account.json'
 
-export { english }
+export const english = { ...translated, ...account }
 
 // Written out, since Metro makes a chunk only of an import that it can read.
 export const CATALOGUES: Record<LangCode, () => Promise<{ default: Record<string, string> }>> = {

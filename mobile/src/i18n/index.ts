@@ -1,6 +1,6 @@
 import { directionOf, isLangCode, LANGUAGES, localeOf, type LangCode } from '@vocab/core'
 import { getLocales } from 'expo-localization'
-import { create } from 'zustand'
+import { create, createStore } from 'zustand'
 import type { Writing } from '@/components/writing'
 import { CATALOGUES, english } from './catalogues'
 import { createTranslator, type Translator } from './translator'
@@ -9,15 +9,18 @@ export type { MessageKey, Translator } from './translator'
 
 export const useTranslator = create<Translator>(() => createTranslator('en', english))
 
-let wanted: LangCode = 'en'
+const wanted = createStore<LangCode>(() => 'en')
+
+export const fetchCatalogue = (lang: LangCode): Promise<Record<string, string> | null> =>
+  CATALOGUES[lang]().then(({ default: catalogue }) => catalogue, () => null)
 
 /** If the catalogue cannot be fetched, the interface stays in the language that it has. */
 export async function switchInterfaceTo(lang: LangCode): Promise<void> {
-  wanted = lang
+  wanted.setState(lang, true)
   if (useTranslator.getState().lang === lang) return
-  const catalogue = await CATALOGUES[lang]().catch(() => null)
-  if (catalogue && wanted === lang)
-    useTranslator.setState(createTranslator(lang, catalogue.default))
+  const catalogue = await fetchCatalogue(lang)
+  if (catalogue && wanted.getState() === lang)
+    useTranslator.setState(createTranslator(lang, catalogue))
 }
 
 export const deviceLanguage = (): LangCode | undefined =>

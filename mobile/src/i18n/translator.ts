@@ -12,18 +12,30 @@ export interface Translator {
   number(value: number): string
   /** A calendar date (YYYY-MM-DD) or a time, as day and month, with the year if asked. */
   date(when: string, withYear?: boolean): string
+  /** A calendar date's day of the week, as one letter. */
+  weekday(date: string): string
 }
+
+/** iOS ignores a locale's `-u-nu-latn`, and gives Arabic its own digits and separator. */
+const withWesternDigits = (text: string): string =>
+  text.replace(/[\u0660-\u0669]/g, (digit) => String(digit.charCodeAt(0) - 0x660)).replace(/\u066C/g, ',')
+
+const DATE_STYLES = {
+  day: { day: 'numeric', month: 'short' },
+  withYear: { day: 'numeric', month: 'short', year: 'numeric' },
+  weekday: { weekday: 'narrow' },
+} as const
 
 export function createTranslator(lang: LangCode, catalogue: Record<string, string>): Translator {
   const locale = localeOf(lang)
   const otherDirection =
-    directionOf(lang) === 'rtl' ? /[^\P{L}\p{Script=Arabic}]/u : /[\u0600-\u06FF]/
+    directionOf(lang) === 'rtl' ? /(?!\p{Script=Arabic})\p{L}/u : /[\u0600-\u06FF]/
   // Making a formatter costs milliseconds, which start-up spends only if it must.
   let numbers: Intl.NumberFormat | undefined
   const number = (value: number): string =>
     value < 1000
       ? String(value)
-      : (numbers ??= new Intl.NumberFormat(`${locale}-u-nu-latn`)).format(value)
+      : withWesternDigits((numbers ??= new Intl.NumberFormat(locale)).format(value))
 
   const i18n = createInstance()
   void i18n.init({
@@ -42,7 +54,14 @@ export function createTranslator(lang: LangCode, catalogue: Record<string, strin
     },
   })
 
-  const dateFormats = new Map<boolean, Intl.DateTimeFormat>()
+  const dateFormats = new Map<string, Intl.DateTimeFormat>()
+  function formatDate(when: string, style: keyof typeof DATE_STYLES): string {
+    const format = dateFormats.get(style) ?? new Intl.DateTimeFormat(locale, DATE_STYLES[style])
+    dateFormats.set(style, format)
+    // Without a time, a date would be read as UTC and could show as the day before.
+    return withWesternDigits(format.format(new Date(when.includes('T') ? when : `${when}T12:00:00`)))
+  }
+
   return {
     lang,
     t(key, values) {
@@ -51,14 +70,7 @@ export function createTranslator(lang: LangCode, catalogue: Record<string, strin
       return catalogue[key] ?? key
     },
     number,
-    date(when, withYear = false) {
-      const year = withYear ? 'numeric' : undefined
-      const format =
-        dateFormats.get(withYear) ??
-        new Intl.DateTimeFormat(`${locale}-u-nu-latn`, { day: 'numeric', month: 'short', year })
-      dateFormats.set(withYear, format)
-      // Without a time, a date would be read as UTC and could show as the day before.
-      return format.format(new Date(when.includes('T') ? when : `${when}T12:00:00`))
-    },
+    date: (when, withYear) => formatDate(when, withYear ? 'withYear' : 'day'),
+    weekday: (date) => formatDate(date, 'weekday'),
   }
 }

@@ -1,15 +1,19 @@
-import { colors } from '@vocab/theme'
 import { LocaleProvider, Stack } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
-import type { ReactElement } from 'react'
+import { useState, type ReactElement } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Directed } from '@/components/Directed'
-import { NativeRoot } from '@/components/NativeRoot'
+import { Placeholder } from '@/components/Placeholder'
+import { PlatformRoot } from '@/components/PlatformRoot'
 import { Box } from '@/components/primitives'
+import { usePalette } from '@/components/usePalette'
 import { useReducedMotion } from '@/components/useReducedMotion'
 import { WritingContext } from '@/components/writing'
 import { useTranslator, WRITINGS } from '@/i18n'
-import { useProfile } from '@/stores/profileStore'
+import { systemClock } from '@/services/clock'
+import { openDeviceStorage } from '@/services/storage/deviceStorage'
+import { createStores } from '@/stores/createStores'
+import { StoresContext, useProfile, useSaved } from '@/stores/useStores'
 import { StorageNotice } from './StorageNotice'
 import { useStartUp } from './useStartUp'
 
@@ -27,12 +31,15 @@ function Screens(): ReactElement {
       screenOptions={{
         headerShown: false,
         animation,
-        contentStyle: { backgroundColor: colors.page },
+        contentStyle: { backgroundColor: usePalette().page },
+        // From iOS 26 a swipe anywhere goes back, unless it is kept to the edge.
+        fullScreenGestureEnabled: false,
       }}
     >
       <Stack.Protected guard={hasProfile}>
         {AFTER_ONBOARDING.map((name) => (
-          <Stack.Screen key={name} name={name} />
+          // The app's own keys reach the edge, so Practice is left only by its button.
+          <Stack.Screen key={name} name={name} options={{ gestureEnabled: name !== 'practice' }} />
         ))}
       </Stack.Protected>
       <Stack.Protected guard={!hasProfile}>
@@ -42,24 +49,46 @@ function Screens(): ReactElement {
   )
 }
 
-export function RootLayout(): ReactElement | null {
+function AppFrame(): ReactElement | null {
   const isReady = useStartUp()
-  const writing = WRITINGS[useTranslator().lang]
+  const needsUpdate = useSaved(({ problem }) => problem === 'newer')
+  const { lang, t } = useTranslator()
+  const writing = WRITINGS[lang]
   const { top } = useSafeAreaInsets()
   if (!isReady) return null
   return (
     <WritingContext value={writing}>
       <LocaleProvider direction={writing.dir}>
-        <NativeRoot>
-          <StatusBar style="dark" />
+        <PlatformRoot>
+          <StatusBar style="auto" />
           <Directed dir={writing.dir} className="flex-1 items-center bg-page">
             <Box role="main" className="w-full max-w-column flex-1" style={{ paddingTop: top }}>
-              <StorageNotice />
-              <Screens />
+              {needsUpdate ? (
+                <Placeholder
+                  icon="download"
+                  testID="storage-newer"
+                  title={t('storage.newerTitle')}
+                  message={t('storage.newer')}
+                />
+              ) : (
+                <>
+                  <StorageNotice />
+                  <Screens />
+                </>
+              )}
             </Box>
           </Directed>
-        </NativeRoot>
+        </PlatformRoot>
       </LocaleProvider>
     </WritingContext>
+  )
+}
+
+export function RootLayout(): ReactElement {
+  const [stores] = useState(() => createStores(openDeviceStorage(), systemClock))
+  return (
+    <StoresContext value={stores}>
+      <AppFrame />
+    </StoresContext>
   )
 }

@@ -4,6 +4,7 @@ import { Icon } from '@/components/Icon'
 import { Label } from '@/components/Label'
 import { Box } from '@/components/primitives'
 import { Touch } from '@/components/Touch'
+import { usePalette } from '@/components/usePalette'
 import { useTranslator } from '@/i18n'
 
 const TABS = [
@@ -49,5 +50,6 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 }
 
 export function TabsLayout(): ReactElement {
-  return <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />} />
+  const sceneStyle = { backgroundColor: usePalette().page }
+  return <Tabs screenOptions={{ headerShown: false, sceneStyle }} tabBar={(props) => <TabBar {...props} />} />
 }

@@ -1,34 +1,32 @@
 import { useEffect, type ComponentType, type ReactElement } from 'react'
-import { create } from 'zustand'
 import { Waiting } from '@/components/Placeholder'
 import { useTranslator } from '@/i18n'
+import type { Stores } from '@/stores/createStores'
+import { createChunk } from '@/widgets/chunk'
 import { DeadEnd } from '@/widgets/DeadEnd'
 
 type Later = typeof import('./laterScreens')
 
-const useLater = create<{ later?: Later; failed?: boolean }>(() => ({}))
+const laterChunk = createChunk(() => import('./laterScreens'))
 
-async function loadLater(): Promise<Later | undefined> {
-  const later = await import('./laterScreens').catch(() => undefined)
-  useLater.setState({ later, failed: !later })
-  return later
+/** Fetches the pair's words and the other screens, and looks after the account, without holding up Home. */
+export async function catchUpInBackground(stores: Stores): Promise<void> {
+  const [later] = await Promise.all([laterChunk.load(), stores.words.ensureLoaded()])
+  await Promise.all([
+    later?.findVoice(stores),
+    later?.signOutIfTokenIsGone(stores),
+    later?.recheckQuietly(stores),
+  ])
 }
 
-/** Fetches the other screens and the pair's words, and confirms Premium, without holding up Home. */
-export async function catchUpInBackground(): Promise<void> {
-  const later = await loadLater()
-  await Promise.all([later?.ensurePool(), later?.recheckQuietly()])
-}
-
-/** Not React.lazy, which suspends even for a prefetched chunk and then waits 300 ms to show it. */
 export function laterScreen(name: Extract<keyof Later, `${string}Screen`>): ComponentType {
   return function LaterScreen(): ReactElement {
     const { t } = useTranslator()
-    const { later, failed } = useLater()
-    useEffect(() => void (later || loadLater()), [later])
-    const Screen = later?.[name]
+    const { loaded, failed } = laterChunk.use()
+    useEffect(() => void (loaded || laterChunk.load()), [loaded])
+    const Screen = loaded?.[name]
     if (Screen) return <Screen />
-    if (failed) return <DeadEnd title={t('failure.unreachable')} onRetry={loadLater} />
+    if (failed) return <DeadEnd title={t('failure.unreachable')} onRetry={laterChunk.load} />
     return <Waiting label={t('common.loading')} />
   }
 }

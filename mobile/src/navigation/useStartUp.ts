@@ -3,22 +3,22 @@ import { useEffect, useState } from 'react'
 import { deviceLanguage, switchInterfaceTo } from '@/i18n'
 import { keepOfflineCopy } from '@/services/offlineCopy'
 import { launch } from '@/stores/launch'
-import { useProfile } from '@/stores/profileStore'
-import { useSaved } from '@/stores/savedStore'
+import { useProfile, useSaved, useStores } from '@/stores/useStores'
 import { catchUpInBackground } from './laterScreen'
 
 /** Long enough for the first screen to paint before anything else is fetched. */
-const PREFETCH_DELAY_MS = 150
+const PREFETCH_DELAY_MS = 50
 
 void preventAutoHideAsync()
 
 /** True once the saved data and the interface's language are loaded. */
 export function useStartUp(): boolean {
-  const isLoaded = useSaved(({ loads }) => loads > 0)
+  const stores = useStores()
+  const isLoaded = useSaved(({ loadCount }) => loadCount > 0)
   const { nativeLang, targetLang } = useProfile() ?? {}
   const [isReady, setReady] = useState(false)
 
-  useEffect(() => launch(() => void catchUpInBackground()), [])
+  useEffect(() => launch(stores, () => void catchUpInBackground(stores)), [stores])
 
   useEffect(() => {
     if (!isLoaded) return
@@ -28,9 +28,11 @@ export function useStartUp(): boolean {
   useEffect(() => {
     if (!isReady) return
     void hideAsync()
-    const timer = setTimeout(() => catchUpInBackground().then(keepOfflineCopy), PREFETCH_DELAY_MS)
+    // Firefox asks the learner, so this waits until there is something to keep.
+    if (targetLang) stores.storage.askToPersist?.()
+    const timer = setTimeout(() => catchUpInBackground(stores).then(keepOfflineCopy), PREFETCH_DELAY_MS)
     return () => clearTimeout(timer)
-  }, [isReady, nativeLang, targetLang])
+  }, [stores, isReady, nativeLang, targetLang])
 
   return isReady
 }

@@ -1,1 +1,5 @@
-export const now = (): Date => new Date()
+export interface Clock {
+  now(): Date
+}
+
+export const systemClock: Clock = { now: () => new Date() }

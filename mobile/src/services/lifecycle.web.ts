@@ -6,6 +6,6 @@ export function watchLifecycle({ onLeave, onReturn }: LifecycleHandlers): () => 
   const onVisibility = (): void => (document.hidden ? onLeave() : onReturn())
   document.addEventListener('visibilitychange', onVisibility, { signal })
   for (const event of ['pagehide', 'blur']) window.addEventListener(event, onLeave, { signal })
-  for (const event of ['storage', 'online']) window.addEventListener(event, onReturn, { signal })
+  window.addEventListener('online', onReturn, { signal })
   return () => watching.abort()
 }

@@ -1,30 +1,33 @@
 import { msUntilMidnight } from '@vocab/core'
-import { now } from '@/services/clock'
 import { watchLifecycle } from '@/services/lifecycle'
-import { refreshToday } from './progressStore'
-import { catchUpWithOtherTabs, openStorage } from './savedStore'
-import { flushDraft } from './sessionStore'
+import type { Stores } from './createStores'
 
 /** Opens storage, and keeps the draft, the date and the data current until it is stopped. */
-export function launch(onReturn: () => void): () => void {
+export function launch(stores: Stores, onReturn: () => void): () => void {
+  const { saved, practice, storage, clock } = stores
   let midnight: ReturnType<typeof setTimeout> | undefined
   function followDate(): void {
-    refreshToday()
+    stores.refreshDate()
     clearTimeout(midnight)
-    midnight = setTimeout(followDate, msUntilMidnight(now()))
+    midnight = setTimeout(followDate, msUntilMidnight(clock.now()))
   }
 
-  void openStorage()
+  void saved.load()
   followDate()
+  const stopWatchingTabs = storage.watchOtherTabs?.(saved.catchUpWithOtherTabs)
   const stopWatching = watchLifecycle({
-    onLeave: flushDraft,
+    onLeave() {
+      practice.flushDraft()
+      saved.leavePartingNote()
+    },
     onReturn() {
       followDate()
-      void catchUpWithOtherTabs().then(onReturn)
+      void saved.catchUpWithOtherTabs().then(onReturn)
     },
   })
   return () => {
     clearTimeout(midnight)
+    stopWatchingTabs?.()
     stopWatching()
   }
 }

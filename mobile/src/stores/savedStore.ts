@@ -1,92 +1,79 @@
-import { useMemo } from 'react'
-import { create } from 'zustand'
+import { createStore, type StoreApi } from 'zustand'
+import type { Clock } from '@/services/clock'
+import { entriesIn, entryIn, type Contents } from '@/services/storage/contents'
 import { Database } from '@/services/storage/database'
-import { mergeChanges, ONLY, type Changes, type Table } from '@/services/storage/table'
-import { ALL_TABLES } from '@/services/storage/tables'
+import type { KeyValueStorage } from '@/services/storage/keyValueStorage'
+import type { Changes, Entries, Table } from '@/services/storage/table'
+import { ALL_TABLES } from './tables'
 
-export type StorageProblem = 'failed' | 'damaged' | 'other_tab'
+export type StorageProblem = 'failed' | 'damaged' | 'unreadable' | 'newer' | 'other_tab'
 
-interface SavedState {
+export interface SavedState {
+  /** The tables as of the last save that has ended. */
+  contents: Contents
   /** How often memory was replaced from storage. Zero until the first load ends. */
-  loads: number
-  /** Rises for a table each time that it changes, since its entries change in place. */
-  stamps: Record<string, number>
+  loadCount: number
   problem: StorageProblem | null
 }
 
-export const useSaved = create<SavedState>(() => ({ loads: 0, stamps: {}, problem: null }))
-
-let database = new Database(ALL_TABLES)
-
-const announceLoad = (problem: StorageProblem | null): void =>
-  useSaved.setState(({ loads }) => ({ loads: loads + 1, problem }))
-
-async function reload(reason: StorageProblem | null): Promise<void> {
-  const { foundDamage } = await database.load()
-  announceLoad(foundDamage ? 'damaged' : reason)
+export interface SavedStore {
+  /** What screens see. */
+  state: StoreApi<SavedState>
+  /** These two include changes that are still being saved, so that actions build on the latest. */
+  readEntry<T>(table: Table<T>, key?: string): T | undefined
+  readTable<T>(table: Table<T>): Entries<T>
+  load(): Promise<void>
+  /** Saves all of the changes or none, and only then lets screens see them. */
+  save(changes: readonly Changes[], options?: { frequent: boolean }): Promise<void>
+  /** Puts these tables in the place of all data. With none, it erases everything. */
+  replaceAll(tables: Changes): Promise<void>
+  catchUpWithOtherTabs(): Promise<void>
+  leavePartingNote(): void
+  dismissProblem(): void
 }
 
-/** If storage cannot be read at all, the app still opens, and says that it cannot save. */
-export function openStorage(): Promise<void> {
-  database = new Database(ALL_TABLES)
-  return reload(null).catch(() => announceLoad('failed'))
-}
+export function createSavedStore(storage: KeyValueStorage, clock: Clock): SavedStore {
+  const database = new Database(storage, clock, ALL_TABLES)
+  const state = createStore<SavedState>(() => ({ contents: {}, loadCount: 0, problem: null }))
 
-export async function catchUpWithOtherTabs(): Promise<void> {
-  try {
-    if (await database.isStale()) await reload(null)
-  } catch {
-    // The next save meets the same fault, and reports it.
+  async function load(reason: StorageProblem | null = null): Promise<void> {
+    const outcome = await database.load()
+    state.setState(({ loadCount }) => ({
+      contents: database.contents,
+      loadCount: loadCount + 1,
+      problem: outcome === 'loaded' ? reason : outcome,
+    }))
   }
-}
 
-/** Saves all of the changes or none, and only then lets screens see them. */
-export async function save(changes: Changes[], options?: { frequent: boolean }): Promise<void> {
-  const merged: Changes = {}
-  for (const change of changes) mergeChanges(merged, change)
-  const outcome = await database.commit(merged, options)
-  if (outcome === 'stale') {
-    return reload('other_tab').catch(() => useSaved.setState({ problem: 'failed' }))
-  }
-  useSaved.setState(({ stamps, problem }) => ({
-    stamps: {
-      ...stamps,
-      ...Object.fromEntries(Object.keys(merged).map((name) => [name, (stamps[name] ?? 0) + 1])),
+  return {
+    state,
+    readEntry: (table, key) => entryIn(database.contents, table, key),
+    readTable: (table) => entriesIn(database.contents, table),
+    load: () => load(),
+    async save(changes, options) {
+      const saving = database.commit(changes, options)
+      const { contents } = database
+      const { loadCount } = state.getState()
+      const outcome = await saving
+      const { problem, loadCount: loadsSince } = state.getState()
+      if (loadsSince !== loadCount) return
+      if (outcome === 'stale') return load(problem === 'unreadable' ? null : 'other_tab')
+      const wasBlocked = problem === 'failed' || problem === 'unreadable'
+      const afterFailure = wasBlocked ? problem : 'failed'
+      state.setState({
+        contents,
+        problem: outcome === 'failed' ? afterFailure : wasBlocked ? null : problem,
+      })
     },
-    problem: outcome === 'failed' ? 'failed' : problem === 'failed' ? null : problem,
-  }))
-}
-
-export const retrySaving = (): Promise<void> => save([])
-
-export const dismissProblem = (): void => useSaved.setState({ problem: null })
-
-export async function eraseStorage(): Promise<void> {
-  await database.erase()
-  announceLoad(null)
-}
-
-export const readTable = <T>(table: Table<T>): Record<string, T> => database.read(table)
-
-export const readEntry = <T>(table: Table<T>, key = ONLY): T | undefined => readTable(table)[key]
-
-/** The changes that turn a table into the given entries. */
-export function replaceTable<T>(table: Table<T>, entries: Record<string, T>): Changes {
-  const removed = Object.keys(readTable(table)).map((key) => [key, null])
-  return { [table.name]: { ...Object.fromEntries(removed), ...entries } }
-}
-
-export const useEntry = <T>(table: Table<T>, key = ONLY): T | undefined =>
-  useSaved(() => readEntry(table, key))
-
-export function useTable<T>(table: Table<T>): Record<string, T> {
-  const version = useSaved(({ loads, stamps }) => `${loads} ${stamps[table.name]}`)
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- the version stands for the entries
-  return useMemo(() => ({ ...readTable(table) }), [table, version])
-}
-
-/** Runs now if storage is loaded, and again each time that it is loaded anew. */
-export function onEveryLoad(listener: () => void): void {
-  if (useSaved.getState().loads > 0) listener()
-  useSaved.subscribe((state, before) => state.loads !== before.loads && listener())
+    async replaceAll(tables) {
+      await database.replaceAll(tables)
+      await load()
+    },
+    async catchUpWithOtherTabs() {
+      // After a failed read, the next save meets the same fault and reports it.
+      if (await database.isStale().catch(() => false)) await load()
+    },
+    leavePartingNote: () => database.leavePartingNote(),
+    dismissProblem: () => state.setState({ problem: null }),
+  }
 }

@@ -9,6 +9,7 @@ import {
 import type { ReactElement } from 'react'
 import { Section, Wrap } from '@/components/Card'
 import { Chip } from '@/components/Chip'
+import { Label } from '@/components/Label'
 import { useTranslator } from '@/i18n'
 import { openPaywall } from './leave'
 
@@ -21,6 +22,7 @@ interface FilterProps<F extends WordFilter> {
   /** Where false, Premium chips show a lock and lead to the Paywall. */
   allOpen: boolean
   testPrefix?: string
+  onLocked?: () => void
 }
 
 interface FilterChipProps {
@@ -31,26 +33,27 @@ interface FilterChipProps {
   testID: string
   className?: string
   onPress: () => void
+  onLocked?: () => void
 }
 
-function FilterChip({ subject, allOpen, ...chip }: FilterChipProps): ReactElement {
+function FilterChip({ subject, allOpen, onLocked = openPaywall, ...chip }: FilterChipProps): ReactElement {
   const { t } = useTranslator()
   if (isUnlocked(subject, allOpen)) return <Chip {...chip} />
   const label = t('common.locked', { name: chip.label })
-  return <Chip {...chip} role="button" icon="lock" aria-label={label} onPress={openPaywall} />
+  return <Chip {...chip} role="button" icon="lock" aria-label={label} onPress={onLocked} />
 }
 
 export function LevelChips<F extends WordFilter>(props: FilterProps<F>): ReactElement {
-  const { filter, onChange, allOpen, testPrefix = '' } = props
+  const { filter, onChange, allOpen, onLocked, testPrefix = '' } = props
   const { t } = useTranslator()
   return (
-    <Section title={t('filter.levels')} hint={t('filter.levelsHint')}>
+    <Section title={t('filter.levels')} hint={t(allOpen ? 'filter.noneMeansAll' : 'filter.levelsHint')}>
       <Wrap>
         {LEVELS.map((level) => (
           <FilterChip
             key={level}
             subject={level}
-            allOpen={allOpen}
+            allOpen={allOpen} onLocked={onLocked}
             label={level}
             className="min-w-[30%] grow"
             testID={`${testPrefix}level-${level}`}
@@ -66,13 +69,13 @@ export function LevelChips<F extends WordFilter>(props: FilterProps<F>): ReactEl
 export function CategoryChips<F extends WordFilter>(
   props: FilterProps<F> & { categories: Category[] },
 ): ReactElement {
-  const { filter, onChange, allOpen, testPrefix = '', categories } = props
+  const { filter, onChange, allOpen, onLocked, testPrefix = '', categories } = props
   const { t } = useTranslator()
   const chip = (category: Category): ReactElement => (
     <FilterChip
       key={category.id}
       subject={category}
-      allOpen={allOpen}
+      allOpen={allOpen} onLocked={onLocked}
       label={category.premium ? category.name : t(`topic.${category.id as Topic}`)}
       testID={`${testPrefix}category-${category.id}`}
       selected={filter.categoryIds.includes(category.id)}
@@ -81,11 +84,19 @@ export function CategoryChips<F extends WordFilter>(
   )
   return (
     <>
+      <Section title={t('filter.topics')} hint={t('filter.noneMeansAll')}>
+        <Wrap>{categories.filter(({ premium }) => !premium).map(chip)}</Wrap>
+      </Section>
       <Section title={t('filter.exams')} hint={t('filter.examsHint')}>
         <Wrap>{categories.filter(({ premium }) => premium).map(chip)}</Wrap>
-      </Section>
-      <Section title={t('filter.topics')}>
-        <Wrap>{categories.filter(({ premium }) => !premium).map(chip)}</Wrap>
+        {categories.map(
+          ({ id, name, coverage }) =>
+            coverage && (
+              <Label key={id} kind="fine" color="ink-soft" testID="route-coverage">
+                {t('filter.coverage', { name, ...coverage })}
+              </Label>
+            ),
+        )}
       </Section>
     </>
   )

@@ -1,17 +1,15 @@
 import { ENDONYMS, LANGUAGES, type LangCode, type LanguagePair } from '@vocab/core'
 import type { ReactElement } from 'react'
+import { useWindowDimensions } from 'react-native'
 import { Button } from '@/components/Button'
-import { Card, Section, Wrap } from '@/components/Card'
-import { Chip } from '@/components/Chip'
 import { Label } from '@/components/Label'
-import { Notice } from '@/components/Notice'
-import { useTranslator, WRITINGS, type Translator } from '@/i18n'
+import { LiveRegion } from '@/components/LiveRegion'
+import { Box } from '@/components/primitives'
+import { Touch } from '@/components/Touch'
+import { useTranslator, WRITINGS } from '@/i18n'
+import { pairInWords } from './pairInWords'
 
-export const pairInWords = ({ t }: Translator, pair: LanguagePair): string =>
-  t('pair.inWords', {
-    native: t(`language.${pair.nativeLang}`),
-    target: t(`language.${pair.targetLang}`),
-  })
+const MIN_WIDTH_FOR_LARGER_NAMES = 380
 
 interface LanguageListProps {
   side: 'native' | 'target'
@@ -19,27 +17,49 @@ interface LanguageListProps {
   onChoose: (lang: LangCode) => void
 }
 
+/** A table with no gaps, so that both lists fit the smallest phone at once. */
 export function LanguageList({ side, chosen, onChoose }: LanguageListProps): ReactElement {
-  const title = useTranslator().t(`pair.${side}`)
+  const { t } = useTranslator()
+  const title = t(`pair.${side}`)
+  const kind = useWindowDimensions().width >= MIN_WIDTH_FOR_LARGER_NAMES ? 'note' : 'caption'
+
+  function cell(lang: LangCode): ReactElement {
+    const isChosen = lang === chosen
+    const name = t(`language.${lang}`)
+    return (
+      <Touch
+        key={lang}
+        role="radio"
+        aria-checked={isChosen}
+        testID={`${side}-${lang}`}
+        onPress={() => onChoose(lang)}
+        className={`min-h-11 min-w-[33%] grow items-center justify-center rounded-sm active:opacity-60 ${isChosen ? 'bg-select' : 'bg-surface'}`}
+      >
+        <Label kind={kind} color={isChosen ? 'on-fill' : 'ink'} writing={WRITINGS[lang]}>
+          {ENDONYMS[lang]}
+        </Label>
+        {name.toLowerCase() !== ENDONYMS[lang].toLowerCase() && (
+          <Label kind="fine" color={isChosen ? 'on-fill' : 'ink-soft'} className="text-center">
+            {name}
+          </Label>
+        )}
+      </Touch>
+    )
+  }
+
   return (
-    <Card>
-      <Section title={title}>
-        <Wrap role="radiogroup" aria-label={title}>
-          {LANGUAGES.map((lang) => (
-            <Chip
-              key={lang}
-              role="radio"
-              testID={`${side}-${lang}`}
-              label={ENDONYMS[lang]}
-              writing={WRITINGS[lang]}
-              selected={lang === chosen}
-              onPress={() => onChoose(lang)}
-              className="min-w-[30%] grow"
-            />
-          ))}
-        </Wrap>
-      </Section>
-    </Card>
+    <Box>
+      <Label kind="strong" role="heading" aria-level={2} className="px-2">
+        {title}
+      </Label>
+      <Box
+        role="radiogroup"
+        aria-label={title}
+        className="flex-row flex-wrap overflow-hidden rounded-md border-2 border-line bg-surface"
+      >
+        {LANGUAGES.map(cell)}
+      </Box>
+    </Box>
   )
 }
 
@@ -55,22 +75,24 @@ export function PairFooter(props: PairFooterProps): ReactElement {
   const { t } = translator
   const isSame = nativeLang !== undefined && nativeLang === targetLang
   const pair = nativeLang && targetLang && !isSame ? { nativeLang, targetLang } : null
+  const heading = pair ? pairInWords(translator, pair) : t(isSame ? 'pair.same' : 'pair.incomplete')
   return (
-    <>
-      {isSame ? (
-        <Notice message={t('pair.same')} testID="pair-error" />
-      ) : (
-        <Label kind="note" color="ink-soft" aria-live="polite" className="text-center">
-          {pair && <Label kind="strong">{`${pairInWords(translator, pair)}\n`}</Label>}
-          {pair ? note : t('pair.incomplete')}
+    <Box className="flex-row flex-wrap items-center justify-end gap-x-2 border-t-2 border-line bg-surface px-3 py-1">
+      <LiveRegion says={heading} className="min-h-14 shrink grow basis-32 justify-center">
+        <Label
+          kind="note"
+          color={isSame ? 'danger-ink' : pair ? 'ink' : 'ink-soft'}
+          testID={isSame ? 'pair-error' : 'chosen-pair'}
+        >
+          {heading}
         </Label>
-      )}
-      <Button
-        label={t('common.continue')}
-        testID={testID}
-        disabled={!pair}
-        onPress={() => pair && onContinue(pair)}
-      />
-    </>
+        {pair && (
+          <Label kind="fine" color="ink-soft">
+            {note}
+          </Label>
+        )}
+      </LiveRegion>
+      <Button label={t('common.continue')} testID={testID} disabled={!pair} onPress={() => pair && onContinue(pair)} />
+    </Box>
   )
 }

@@ -1,47 +1,53 @@
-import { useMemo, type ReactElement } from 'react'
+import { undoTimeLeft } from '@vocab/core'
+import { useCallback, useMemo, type ReactElement } from 'react'
 import { Snackbar } from '@/components/Snackbar'
 import { useTranslator } from '@/i18n'
-import {
-  keepMarkKnown,
-  keepReset,
-  resetUndoTimeLeft,
-  undoMarkKnown,
-  undoReset,
-} from '@/stores/practiceActions'
-import { useSession } from '@/stores/sessionStore'
+import { usePractice, useStores } from '@/stores/useStores'
 
-const KNOWN_UNDO_MS = 6000
+interface UndoOffer {
+  /** How many words were marked known. Null for a Reset. */
+  knownCount: number | null
+  expiresAt: string
+  timeLeft: number
+}
+
+export function useUndoOffer(): UndoOffer | null {
+  const { clock } = useStores()
+  const knownCount = usePractice(({ knownUndo }) => knownUndo?.wordIds.length ?? null)
+  const expiresAt = usePractice(({ knownUndo, snapshot }) => (knownUndo ?? snapshot)?.expiresAt)
+  return useMemo(() => {
+    const timeLeft = expiresAt === undefined ? 0 : undoTimeLeft({ expiresAt }, clock.now())
+    return expiresAt === undefined || timeLeft === 0 ? null : { knownCount, expiresAt, timeLeft }
+  }, [clock, knownCount, expiresAt])
+}
 
 /** Offers to undo Mark known, or else a Reset. */
-export function UndoBar(): ReactElement | null {
+export function UndoBar({ actionOnly, knownOnly }: { actionOnly?: boolean; knownOnly?: boolean }): ReactElement | null {
   const { t } = useTranslator()
-  const knownId = useSession(({ beforeKnown }) => beforeKnown?.wordId)
-  const expiresAt = useSession(({ snapshot }) => snapshot?.expiresAt)
-  const resetTimeLeft = useMemo(
-    () => (expiresAt === undefined || knownId !== undefined ? 0 : resetUndoTimeLeft()),
-    [expiresAt, knownId],
-  )
-  const label = t('common.undo')
-
-  if (knownId !== undefined) {
-    return (
-      <Snackbar
-        key={knownId}
-        message={t('practice.markedKnown')}
-        action={{ label, testID: 'undo-known', onPress: undoMarkKnown }}
-        durationMs={KNOWN_UNDO_MS}
-        onTimeUp={keepMarkKnown}
-      />
-    )
-  }
-  if (resetTimeLeft === 0) return null
+  const { practice } = useStores()
+  const offer = useUndoOffer()
+  const expire = useCallback(() => practice.send({ type: 'expireUndo' }), [practice])
+  if (!offer || (knownOnly && offer.knownCount === null)) return null
+  const { knownCount } = offer
+  const isReset = knownCount === null
   return (
     <Snackbar
-      key={expiresAt}
-      message={t('practice.wasReset')}
-      action={{ label, testID: 'undo-reset', onPress: undoReset }}
-      durationMs={resetTimeLeft}
-      onTimeUp={keepReset}
+      key={offer.expiresAt}
+      actionOnly={actionOnly}
+      message={
+        isReset
+          ? t('practice.wasReset')
+          : knownCount > 1
+            ? t('words.markedKnown', { count: knownCount })
+            : t('practice.markedKnown')
+      }
+      action={{
+        label: t('common.undo'),
+        testID: isReset ? 'undo-reset' : 'undo-known',
+        onPress: () => practice.send({ type: isReset ? 'undoReset' : 'undoKnown' }),
+      }}
+      durationMs={offer.timeLeft}
+      onTimeUp={expire}
     />
   )
 }

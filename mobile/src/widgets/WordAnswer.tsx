@@ -1,8 +1,12 @@
-import { withMainArticle, type Word } from '@vocab/core'
+import { grammarNotesOf, withMainArticle, type Word } from '@vocab/core'
 import type { ReactElement, ReactNode } from 'react'
+import { Icon } from '@/components/Icon'
 import { Label, type LabelProps } from '@/components/Label'
 import { Box, Span } from '@/components/primitives'
-import { WRITINGS } from '@/i18n'
+import { Touch } from '@/components/Touch'
+import { useTranslator, WRITINGS, type MessageKey } from '@/i18n'
+import { HIDES_ROMANIZATION } from '@/stores/tables'
+import { useEntry } from '@/stores/useStores'
 
 export interface AnswerParts {
   article: ReactNode
@@ -12,48 +16,127 @@ export interface AnswerParts {
 }
 
 function partsOf(word: Word): AnswerParts {
-  const { term, lang, readings } = word
-  const full = withMainArticle(word)
-  // The Arabic article joins its word, and joined letters break when split into two texts.
-  const [article, aside] = lang === 'ar' ? ['', full] : [full.slice(0, -term.length), readings[0]]
+  const { term, lang, readings, marked } = word
+  // The Arabic article joins its word, and is the same for every noun.
+  const article = lang === 'ar' ? '' : withMainArticle(word).slice(0, -term.length)
+  const aside = marked || readings[0]
   return { article, term, aside: aside === term ? undefined : aside }
+}
+
+function Romanization({ word }: { word: Word }): ReactElement | null {
+  if (useEntry(HIDES_ROMANIZATION) || word.romanized === '') return null
+  return (
+    <Label kind="note" color="ink-soft" writing={WRITINGS.en} testID="shown-romanization">
+      {word.romanized}
+    </Label>
+  )
+}
+
+/** How a word sounds, without its spelling. */
+export function WordSound({ word }: { word: Word }): ReactElement {
+  const [reading] = word.readings
+  return (
+    <>
+      {reading !== undefined && reading !== word.term && (
+        <Label color="ink-soft" writing={WRITINGS[word.lang]} testID="shown-reading">
+          {reading}
+        </Label>
+      )}
+      <Romanization word={word} />
+    </>
+  )
+}
+
+function Grammar({ word }: { word: Word }): ReactElement {
+  const { t } = useTranslator()
+  return (
+    <Box className="max-w-full flex-row flex-wrap justify-center gap-x-3">
+      {grammarNotesOf(word).map(([kind, value]) =>
+        kind === 'gender' || kind === 'aspect' ? (
+          <Label key={kind} kind="note" color="ink-soft" testID="shown-grammar">
+            {value.split(', ').map((code) => t(`grammar.${kind}.${code}` as MessageKey)).join(', ')}
+          </Label>
+        ) : (
+          <Label key={kind} kind="note" color="ink-soft" testID="shown-grammar" className="text-center">
+            {`${t(`grammar.${kind}`)} `}
+            <Label kind="note" writing={WRITINGS[word.lang]}>
+              {value}
+            </Label>
+          </Label>
+        ),
+      )}
+    </Box>
+  )
 }
 
 interface WordAnswerProps extends Pick<LabelProps, 'kind' | 'color'> {
   word: Word
   /** Parts with differences marked, in place of the plain ones. */
   marked?: Partial<AnswerParts>
+  withGrammar?: boolean
+  atStart?: boolean
+  /** Adds a speaker button. */
+  onSay?: () => void
 }
 
-/** A word with its article and reading. */
+/** A word with its article and reading aids. */
 export function WordAnswer(props: WordAnswerProps): ReactElement {
-  const { word, kind = 'title', color = 'select-ink', marked } = props
+  const { word, kind = 'title', color = 'select-ink', marked, withGrammar, atStart, onSay } = props
+  const { t } = useTranslator()
   const writing = WRITINGS[word.lang]
   const { article, term, aside } = { ...partsOf(word), ...marked }
   return (
-    <Box className="max-w-full flex-row flex-wrap items-baseline justify-center gap-x-3">
-      <Label kind={kind} color={color} writing={writing} className="text-center">
-        {article !== '' && <Span className="font-medium text-ink-soft">{article}</Span>}
-        <Span testID="shown-answer">{term}</Span>
-      </Label>
-      {aside !== undefined && (
-        <Label color="ink-soft" writing={writing} testID="shown-reading">
-          {aside}
-        </Label>
-      )}
+    <Box className={`max-w-full shrink ${atStart ? 'items-start' : 'items-center'}`}>
+      <Box className="max-w-full flex-row items-center">
+        <Box className={`shrink flex-row flex-wrap items-baseline gap-x-2.5 ${atStart ? '' : 'justify-center'}`}>
+          <Label
+            kind={kind}
+            color={color}
+            writing={writing}
+            fits={word.term}
+            margins={onSay ? 116 : undefined}
+            className={atStart ? '' : 'text-center'}
+          >
+            {article !== '' && <Span className="font-medium text-ink-soft">{article}</Span>}
+            <Span testID="shown-answer">{term}</Span>
+          </Label>
+          {aside !== undefined && (
+            <Label color="ink-soft" writing={writing} fits={word.term} testID="shown-reading">
+              {aside}
+            </Label>
+          )}
+          <Romanization word={word} />
+        </Box>
+        {onSay && (
+          <Touch
+            aria-label={t('sound.say')}
+            testID="say-word"
+            onPress={onSay}
+            className="-my-2.5 h-11 w-11 items-center justify-center active:opacity-60"
+          >
+            <Icon name="volume-high" color="select-ink" />
+          </Touch>
+        )}
+      </Box>
+      {withGrammar && word.grammar !== '' && <Grammar word={word} />}
     </Box>
   )
 }
 
-export function WordExample({ word }: { word: Word }): ReactElement {
+interface WordExampleProps {
+  word: Word
+  isSmall?: boolean
+}
+
+export function WordExample({ word, isSmall }: WordExampleProps): ReactElement {
   return (
-    <Label
-      color="ink-soft"
-      writing={WRITINGS[word.lang]}
-      testID="shown-example"
-      className="text-center"
-    >
-      {word.example}
-    </Label>
+    <Box className="max-w-full items-center">
+      <Label kind={isSmall ? 'note' : 'body'} writing={WRITINGS[word.lang]} testID="shown-example" className="text-center">
+        {word.example}
+      </Label>
+        <Label kind={isSmall ? 'fine' : 'note'} color="ink-soft" testID="prompt-example" className="text-center">
+          {word.promptExample}
+        </Label>
+    </Box>
   )
 }

@@ -4,8 +4,8 @@ import type { Pool } from '@vocab/words'
 import { useCallback, useState, type ReactElement, type Ref } from 'react'
 import { Button } from '@/components/Button'
 import { List } from '@/components/List'
-import { usePremium } from '@/stores/premiumStore'
-import { WordRow } from './WordRow'
+import { usePremium } from '@/stores/account/premium'
+import { WordRow, type Selection } from './WordRow'
 
 interface WordListProps extends Pick<
   FlashListProps<Word>,
@@ -15,13 +15,15 @@ interface WordListProps extends Pick<
   pool: Pool
   /** Adds a button to each row, which takes the word off the list. */
   removal?: { label: string; testID: string; remove: (word: Word) => unknown }
+  /** Makes each row a checkbox. */
+  selection?: Selection
   ref?: Ref<FlashListRef<Word>>
 }
 
 const SCROLLING_BUFFER = 400
 const KEEP_TOP = { disabled: true }
 
-export function WordList({ words, pool, removal, ...list }: WordListProps): ReactElement {
+export function WordList({ words, pool, removal, selection, ...list }: WordListProps): ReactElement {
   const premium = usePremium()
   // Each search key redraws every row, so rows out of view are drawn only once this list scrolls.
   const [scrolled, setScrolled] = useState<readonly Word[]>()
@@ -31,6 +33,7 @@ export function WordList({ words, pool, removal, ...list }: WordListProps): Reac
         word={word}
         pool={pool}
         premium={premium}
+        selection={selection}
         action={
           removal && (
             <Button
@@ -45,7 +48,7 @@ export function WordList({ words, pool, removal, ...list }: WordListProps): Reac
         }
       />
     ),
-    [pool, premium, removal],
+    [pool, premium, removal, selection],
   )
   return (
     <List

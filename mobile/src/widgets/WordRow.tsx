@@ -2,9 +2,11 @@ import { isUnlocked, type Level, type Word } from '@vocab/core'
 import type { Pool } from '@vocab/words'
 import { router } from 'expo-router'
 import { memo, type ComponentProps, type ReactElement, type ReactNode } from 'react'
+import { Icon } from '@/components/Icon'
 import { Label } from '@/components/Label'
 import { Box } from '@/components/primitives'
 import { Tag } from '@/components/Tag'
+import { TONES } from '@/components/tones'
 import { Touch } from '@/components/Touch'
 import { useTranslator, WRITINGS } from '@/i18n'
 import { openPaywall } from './leave'
@@ -29,25 +31,39 @@ const TagColumn = memo(function TagColumn(props: ComponentProps<typeof WordTags>
   )
 })
 
+export interface Selection {
+  has(wordId: string): boolean
+  toggle(wordId: string): void
+}
+
 interface WordRowProps {
   word: Word
   pool: Pool
   premium: boolean
   action?: ReactNode
+  selection?: Selection
 }
 
 /** A locked word shows its term and labels, but not what it means. */
-export function WordRow({ word, pool, premium, action }: WordRowProps): ReactElement {
+export function WordRow({ word, pool, premium, action, selection }: WordRowProps): ReactElement {
   const unlocked = isUnlocked(word, premium)
   const open = (): void => router.push({ pathname: '/word/[id]', params: { id: word.id } })
+  const isSelected = unlocked ? selection?.has(word.id) : undefined
   const row = (
     <Touch
       testID="word-row"
-      onPress={unlocked ? open : openPaywall}
-      className={`min-h-[72px] flex-row items-center gap-2 rounded-md border-2 border-line bg-surface px-3 py-2 active:opacity-60 ${action ? 'flex-1' : 'mx-4 mb-2'}`}
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      onPress={!unlocked ? openPaywall : selection ? () => selection.toggle(word.id) : open}
+      className={`min-h-[72px] flex-row items-center gap-2 rounded-md border-2 px-3 py-2 active:opacity-60 ${TONES[isSelected ? 'select' : 'plain'].box} ${action ? 'flex-1' : 'mx-4 mb-2'}`}
     >
+      {isSelected !== undefined && (
+        <Box className={`h-6 w-6 items-center justify-center rounded-pill border-2 ${isSelected ? 'border-select bg-select' : 'border-outline bg-surface'}`}>
+          {isSelected && <Icon name="check" color="on-fill" size={12} />}
+        </Box>
+      )}
       <Box className="flex-1 items-start">
-        <Label kind="strong" writing={WRITINGS[word.lang]} testID="word-term">
+        <Label kind="strong" writing={WRITINGS[word.lang]} testID="word-term" fits={word.term} margins={150}>
           {word.term}
         </Label>
         {unlocked ? (

@@ -1,5 +1,5 @@
 import { useState } from 'react'
-import { failureOf, type Failure } from '@/stores/accountActions'
+import { failureOf, type Failure } from '@/stores/account/accountActions'
 
 interface Request {
   busy: boolean

@@ -1,9 +1,10 @@
+import { isOpen } from '@vocab/core'
 import { useState, type ReactNode } from 'react'
 import { Button } from '@/components/Button'
 import { Label } from '@/components/Label'
 import { Sheet } from '@/components/Sheet'
 import { useTranslator } from '@/i18n'
-import { useHasOpenSession } from '@/stores/sessionStore'
+import { usePractice } from '@/stores/useStores'
 
 interface SessionGuard {
   /** Runs the action at once, or asks first if a session is paused. */
@@ -13,7 +14,7 @@ interface SessionGuard {
 
 export function useSessionGuard(action: () => unknown): SessionGuard {
   const { t } = useTranslator()
-  const hasOpenSession = useHasOpenSession()
+  const hasOpenSession = usePractice(({ session }) => isOpen(session))
   const [asking, setAsking] = useState(false)
   const close = (): void => setAsking(false)
 

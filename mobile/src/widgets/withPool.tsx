@@ -2,8 +2,8 @@ import type { Pool } from '@vocab/words'
 import { useEffect, type ComponentType, type ReactElement } from 'react'
 import { Waiting } from '@/components/Placeholder'
 import { useTranslator } from '@/i18n'
-import { ensurePool, usePool } from '@/stores/poolStore'
-import { useProfile, type Profile } from '@/stores/profileStore'
+import type { Profile } from '@/stores/tables'
+import { usePool, useProfile, useStores } from '@/stores/useStores'
 import { DeadEnd } from './DeadEnd'
 
 export interface PoolProps {
@@ -15,11 +15,12 @@ export interface PoolProps {
 export function withPool(Screen: ComponentType<PoolProps>): ComponentType {
   return function PoolGate(): ReactElement {
     const { t } = useTranslator()
+    const { words } = useStores()
     const profile = useProfile()
     const { pool, failed } = usePool()
-    useEffect(() => void (pool || ensurePool()), [pool, profile])
+    useEffect(() => void (pool || words.ensureLoaded()), [words, pool, profile])
     if (pool && profile) return <Screen pool={pool} profile={profile} />
-    if (failed) return <DeadEnd title={t('words.loadFailed')} onRetry={ensurePool} />
+    if (failed) return <DeadEnd title={t('words.loadFailed')} message={t('words.loadFailedHint')} onRetry={words.ensureLoaded} />
     return <Waiting label={t('common.loading')} />
   }
 }

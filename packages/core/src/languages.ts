@@ -18,7 +18,7 @@ export const ENDONYMS: Record<LangCode, string> = {
   ru: 'Русский',
   hi: 'हिन्दी',
   pt: 'Português',
-  id: 'Bahasa Indonesia',
+  id: 'Indonesia',
   ko: '한국어',
   ja: '日本語',
   zh: '中文',
@@ -40,3 +40,10 @@ export const directionOf = (lang: LangCode): 'ltr' | 'rtl' => (lang === 'ar' ? '
 /** The BCP 47 tag of the variety that the app uses, for glyph choice and formatting. */
 export const localeOf = (lang: LangCode): string =>
   lang === 'zh' ? 'zh-Hans' : lang === 'pt' ? 'pt-BR' : lang
+
+const WITH_APP_KEYS = ['ru', 'el', 'ar', 'hi', 'ko'] as const
+export type KeyedLang = (typeof WITH_APP_KEYS)[number]
+
+/** Whether the app has keys of its own for the language's script. */
+export const hasAppKeys = (lang: LangCode): lang is KeyedLang =>
+  WITH_APP_KEYS.includes(lang as KeyedLang)

@@ -22,7 +22,7 @@ const BUNDLES: Record<LangCode, () => Promise<{ default: unknown }>> = {
   zh: () => import('../bundles/words-zh.json'),
 }
 
-const loadBundle = async (lang: LangCode): Promise<Bundle> =>
+export const loadBundle = async (lang: LangCode): Promise<Bundle> =>
   (await BUNDLES[lang]()).default as Bundle
 
 /** Loads the two languages of a pair, and no other. */

@@ -6,23 +6,22 @@ import { Page } from '@/components/Page'
 import { Placeholder } from '@/components/Placeholder'
 import { Box } from '@/components/primitives'
 import { useTranslator } from '@/i18n'
-import { setMark, useMarkedWords } from '@/stores/marksStore'
-import { usePremium } from '@/stores/premiumStore'
-import { readSetupChoices } from '@/stores/profileStore'
-import { beginSession } from '@/stores/sessionActions'
+import { usePremium } from '@/stores/account/premium'
+import { setFavorite, useMarkedWords } from '@/stores/marks'
+import { beginSession } from '@/stores/sessions'
+import { useStores } from '@/stores/useStores'
 import { BackHeader } from '@/widgets/BackHeader'
 import { useSessionGuard } from '@/widgets/useSessionGuard'
 import { withPool, type PoolProps } from '@/widgets/withPool'
 import { WordList } from '@/widgets/WordList'
 
-function Favorites({ pool, profile }: PoolProps): ReactElement {
+function Favorites({ pool }: PoolProps): ReactElement {
   const { t } = useTranslator()
+  const stores = useStores()
   const premium = usePremium()
   const favorites = useMarkedWords(pool, 'favorite')
   const guard = useSessionGuard(async () => {
-    const { modes, reps } = readSetupChoices()
-    const wordIds = favorites.map(({ id }) => id)
-    await beginSession(profile, { wordIds, modes, reps: reps ?? profile.defaultReps })
+    await beginSession(stores, favorites, { choices: { includeKnown: true } })
     router.replace('/practice')
   })
   if (!isUnlocked('favorites', premium)) return <Redirect href="/paywall" />
@@ -48,7 +47,7 @@ function Favorites({ pool, profile }: PoolProps): ReactElement {
         removal={{
           label: t('favorites.remove'),
           testID: 'remove-favorite',
-          remove: (word) => setMark(word, { favorite: false }),
+          remove: (word) => setFavorite(stores, word, false),
         }}
         ListHeaderComponent={<Box className="h-4" />}
         ListEmptyComponent={
@@ -56,7 +55,9 @@ function Favorites({ pool, profile }: PoolProps): ReactElement {
             icon="star"
             title={t('favorites.empty')}
             message={t('favorites.emptyHint')}
-          />
+          >
+            <Button tone="plain" label={t('words.title')} testID="find-words" onPress={() => router.dismissTo('/words')} />
+          </Placeholder>
         }
       />
       {guard.question}

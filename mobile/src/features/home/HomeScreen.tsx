@@ -1,74 +1,43 @@
-import { ENDONYMS, isUnlocked } from '@vocab/core'
-import { router } from 'expo-router'
+import type { Pool } from '@vocab/words'
 import type { ReactElement } from 'react'
-import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
-import { Card } from '@/components/Card'
+import { Notice } from '@/components/Notice'
 import { Page } from '@/components/Page'
-import { Row } from '@/components/Row'
-import { useTranslator, WRITINGS } from '@/i18n'
-import { usePremium } from '@/stores/premiumStore'
-import { useProfile } from '@/stores/profileStore'
-import { pairInWords } from '@/widgets/PairPicker'
-import { PremiumTag } from '@/widgets/PremiumTag'
-import { SessionCard } from './SessionCard'
+import { useTranslator } from '@/i18n'
+import { useStanding, useToday } from '@/stores/review'
+import type { Profile } from '@/stores/tables'
+import { usePool, useProfile, useStores } from '@/stores/useStores'
+import { LastSessionCard } from './LastSessionCard'
+import { PoolProgress } from './PoolProgress'
+import { Shortcuts } from './Shortcuts'
 import { StreakBar } from './StreakBar'
+import { TodayCard } from './TodayCard'
 
-export function HomeScreen(): ReactElement | null {
-  const translator = useTranslator()
-  const { t } = translator
-  const profile = useProfile()
-  const hasFavorites = isUnlocked('favorites', usePremium())
-  if (!profile) return null
-
+/** Home paints before the words are loaded, and its counts follow. */
+function Home({ profile, pool }: { profile: Profile; pool: Pool | null }): ReactElement {
+  const { t } = useTranslator()
+  const { words } = useStores()
+  const { failed } = usePool()
+  const standing = useStanding(pool)
+  const today = useToday(standing)
   return (
     <Page inTabs testID="home">
-      <StreakBar />
-      <Banner
-        icon="pen"
-        title={ENDONYMS[profile.targetLang]}
-        titleWriting={WRITINGS[profile.targetLang]}
-        subtitle={pairInWords(translator, profile)}
-      >
-        <Button
-          tone="plain"
-          icon="plus"
-          label={t('home.newSession')}
-          testID="new-session"
-          onPress={() => router.push('/setup')}
-        />
-      </Banner>
-      <SessionCard />
-      <Card>
-        <Row
-          icon="book-open"
-          title={t('words.title')}
-          testID="open-words"
-          onPress={() => router.navigate('/words')}
-        />
-        <Row
-          icon="chart-simple"
-          tone="good"
-          title={t('tab.statistics')}
-          testID="open-statistics"
-          onPress={() => router.navigate('/statistics')}
-        />
-        <Row
-          icon="star"
-          tone="amber"
-          title={t('favorites.title')}
-          badge={<PremiumTag locked={!hasFavorites} />}
-          testID="open-favorites"
-          onPress={() => router.push(hasFavorites ? '/favorites' : '/paywall')}
-        />
-        <Row
-          icon="gear"
-          tone="muted"
-          title={t('tab.settings')}
-          testID="open-settings"
-          onPress={() => router.navigate('/settings')}
-        />
-      </Card>
+      <StreakBar today={today} />
+      <TodayCard profile={profile} standing={standing} today={today} />
+      {failed && !pool && (
+        <Notice message={t('words.loadFailed')}>
+          <Button small tone="plain" label={t('common.retry')} testID="retry" onPress={words.ensureLoaded} />
+        </Notice>
+      )}
+      <Shortcuts />
+      <LastSessionCard />
+      {standing && <PoolProgress standing={standing} />}
     </Page>
   )
+}
+
+export function HomeScreen(): ReactElement | undefined {
+  const profile = useProfile()
+  const { pool } = usePool()
+  return profile && <Home profile={profile} pool={pool} />
 }

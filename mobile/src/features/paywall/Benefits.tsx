@@ -18,7 +18,7 @@ export function Benefits(): ReactElement {
     <Card>
       {BENEFITS.map(([name, icon]) => (
         <Box key={name} className="flex-row items-center gap-3">
-          <Icon name={icon} color="primary-edge" size={18} />
+          <Icon name={icon} color="primary-ink" size={18} />
           <Label kind="strong">{t(`paywall.${name}`)}</Label>
         </Box>
       ))}

@@ -6,7 +6,7 @@ import { Notice } from '@/components/Notice'
 import { Page } from '@/components/Page'
 import { Segmented } from '@/components/Segmented'
 import { useTranslator, type Translator } from '@/i18n'
-import { useEntitlement, usePremiumStatus } from '@/stores/premiumStore'
+import { useEntitlement, usePremiumStatus } from '@/stores/account/premium'
 import {
   canBuy,
   isTestBilling,
@@ -16,7 +16,8 @@ import {
   verifyPurchase,
   type PurchaseOutcome,
   type TestOutcome,
-} from '@/stores/purchaseActions'
+} from '@/stores/account/purchaseActions'
+import { useStores } from '@/stores/useStores'
 import { BackHeader } from '@/widgets/BackHeader'
 import { goBack } from '@/widgets/leave'
 import { useRequest } from '@/widgets/useRequest'
@@ -32,6 +33,7 @@ function reasonOf({ t }: Translator, outcome: PurchaseOutcome | undefined): stri
 export function PaywallScreen(): ReactElement {
   const translator = useTranslator()
   const { t, date } = translator
+  const stores = useStores()
   const status = usePremiumStatus()
   const expiresAt = useEntitlement()?.expiresAt
   const { busy, run } = useRequest()
@@ -75,14 +77,14 @@ export function PaywallScreen(): ReactElement {
             <Button
               label={t('paywall.confirm')}
               testID="confirm-premium"
-              {...asks(verifyPurchase)}
+              {...asks(() => verifyPurchase(stores))}
             />
           </>
         ) : isSelling ? (
           <Button
             label={t('paywall.buy')}
             testID="buy"
-            {...asks(() => purchase(plan, testOutcome))}
+            {...asks(() => purchase(stores, plan, testOutcome))}
           />
         ) : (
           <Notice tone="amber" message={t('paywall.unavailable')} />
@@ -112,7 +114,7 @@ export function PaywallScreen(): ReactElement {
           tone="plain"
           label={t('paywall.restore')}
           testID="restore"
-          {...asks(() => restore(testOutcome))}
+          {...asks(() => restore(stores, testOutcome))}
         />
       )}
       {isTestBilling() && <TestBillingCard outcome={testOutcome} onChange={setTestOutcome} />}

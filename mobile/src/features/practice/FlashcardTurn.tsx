@@ -1,50 +1,41 @@
 import type { ReactElement } from 'react'
 import { Button } from '@/components/Button'
 import { Box } from '@/components/primitives'
-import { Spoken } from '@/components/Spoken'
 import { useTranslator } from '@/i18n'
-import { flip, gradeFlashcard } from '@/stores/practiceActions'
-import { WordAnswer, WordExample } from '@/widgets/WordAnswer'
 import { PromptCard } from './PromptCard'
-import type { TurnProps } from './turn'
+import { ShownAnswer } from './ShownAnswer'
+import { TurnFrame } from './TurnFrame'
+import type { TurnProps } from './turnProps'
 import { useKeyboardStart } from './useKeyboardStart'
-import { LastWordNote } from './Verdict'
+import { useRoom } from './useRoom'
 import { WordActions } from './WordActions'
 
 export function FlashcardTurn(props: TurnProps): ReactElement {
   const { t } = useTranslator()
-  const { session, word, remark } = props.turn
-  const side = session.help?.kind
-  const mainButton = useKeyboardStart(side)
-  const main =
-    side === undefined
-      ? { label: t('practice.flip'), testID: 'flip', onPress: flip }
-      : side === 'flipped'
-        ? { label: t('practice.knewIt'), testID: 'knew-it', onPress: () => gradeFlashcard(true) }
-        : { label: t('practice.next'), testID: 'next', onPress: () => gradeFlashcard(true) }
+  const { turn, press } = props
+  const { room, onLayout } = useRoom(props.menuOpen)
+  const mainButton = useKeyboardStart(`${turn.place} ${turn.showsWord}`)
+  const judge = (correct: boolean) => () => press({ type: 'judge', correct })
+  const main = !turn.showsWord
+    ? { label: t('practice.flip'), testID: 'flip', onPress: () => press({ type: 'flip' }) }
+    : turn.awaitsJudgement
+      ? { label: t('practice.knewIt'), testID: 'knew-it', onPress: judge(true) }
+      : { label: t('practice.next'), testID: 'next', onPress: judge(true) }
+  const card = (
+    <PromptCard {...props} room={room}>
+      <ShownAnswer {...props} />
+    </PromptCard>
+  )
 
   return (
-    <>
-      <PromptCard {...props} mode="flashcard" crowded={side !== undefined}>
-        <Spoken says={side ? word.term : ''} className="items-center gap-1">
-          {side && <WordAnswer word={word} />}
-          {side && <WordExample word={word} />}
-          {remark?.kind === 'lastWord' && <LastWordNote />}
-        </Spoken>
-      </PromptCard>
+    <TurnFrame {...props} room={room} onLayout={onLayout} card={card}>
       <Box className="flex-row gap-2">
-        {side === 'flipped' && (
-          <Button
-            tone="plain"
-            className="flex-1"
-            label={t('practice.notYet')}
-            testID="not-yet"
-            onPress={() => gradeFlashcard(false)}
-          />
+        {turn.awaitsJudgement && (
+          <Button tone="plain" className="flex-1" label={t('practice.notYet')} testID="not-yet" onPress={judge(false)} />
         )}
         <Button ref={mainButton} className="flex-1" {...main} />
       </Box>
-      <WordActions cramped={props.cramped} />
-    </>
+      <WordActions actions={turn.actions} isCramped={room.isCramped} press={press} />
+    </TurnFrame>
   )
 }

@@ -41,10 +41,11 @@ interface MarkedSpellingProps {
   /** A miss shows the attempt above the right form. */
   isMiss: boolean
   kind: 'heading' | 'title'
+  onSay?: () => void
 }
 
 export function MarkedSpelling(props: MarkedSpellingProps): ReactElement {
-  const { word, typed, expected, isMiss, kind } = props
+  const { word, typed, expected, isMiss, kind, onSay } = props
   // Split Arabic would lose its joins on Android, and marking every letter would say nothing.
   const difference = word.lang === 'ar' ? null : markDifference(typed, expected, word.lang)
   const isMarked = difference !== null && difference.typed.some(({ differs }) => !differs)
@@ -57,6 +58,7 @@ export function MarkedSpelling(props: MarkedSpellingProps): ReactElement {
           writing={WRITINGS[word.lang]}
           numberOfLines={2}
           testID="attempt"
+          fits={typed.slice(0, 30)}
           className="text-center"
         >
           {isMarked ? marked(difference.typed, TYPED_MARK) : typed}
@@ -65,6 +67,7 @@ export function MarkedSpelling(props: MarkedSpellingProps): ReactElement {
       <WordAnswer
         word={word}
         kind={kind}
+        onSay={onSay}
         color="primary-ink"
         marked={isMarked ? markedParts(difference.expected, expected, word) : undefined}
       />

@@ -1,23 +1,23 @@
-import { isUnlocked } from '@vocab/core'
-import { memo, type ReactElement } from 'react'
+import { isUnlocked, type Word } from '@vocab/core'
+import { memo, useCallback, type ReactElement } from 'react'
 import { Button } from '@/components/Button'
-import { Icon } from '@/components/Icon'
 import { Label } from '@/components/Label'
 import { Box } from '@/components/primitives'
 import { ProgressBar } from '@/components/ProgressBar'
 import { useTranslator } from '@/i18n'
-import { setMark, useMark } from '@/stores/marksStore'
-import { pause } from '@/stores/practiceActions'
+import { setFavorite, useMark } from '@/stores/marks'
+import { usePreference } from '@/stores/preferences'
+import { MUTED } from '@/stores/tables'
+import { useStores } from '@/stores/useStores'
 import { goHome, openPaywall } from '@/widgets/leave'
-import type { Turn } from './turn'
+import { LockBadge } from '@/widgets/LockBadge'
+import { UndoBar, useUndoOffer } from '@/widgets/UndoBar'
+import type { TurnPartProps } from './turnProps'
 
-const exit = (): Promise<void> => pause().then(goHome)
-
-const FavoriteButton = memo(function FavoriteButton(
-  props: Pick<Turn, 'word' | 'premium'>,
-): ReactElement {
+const FavoriteButton = memo(function FavoriteButton(props: { word: Word; premium: boolean }): ReactElement {
   const { word, premium } = props
   const { t } = useTranslator()
+  const stores = useStores()
   const unlocked = isUnlocked('favorites', premium)
   const favorite = (useMark(word)?.favorite ?? false) && unlocked
   const label = t('word.favorite')
@@ -30,58 +30,53 @@ const FavoriteButton = memo(function FavoriteButton(
         label={unlocked ? label : t('common.locked', { name: label })}
         testID="favorite"
         {...(unlocked && { role: 'checkbox', 'aria-checked': favorite })}
-        onPress={unlocked ? () => setMark(word, { favorite: !favorite }) : openPaywall}
+        onPress={unlocked ? () => setFavorite(stores, word, !favorite) : openPaywall}
       />
-      {!unlocked && (
-        <Box
-          testID="lock"
-          className="pointer-events-none absolute -end-1 -top-1 rounded-pill bg-amber p-0.5"
-        >
-          <Icon name="lock" size={10} />
-        </Box>
-      )}
+      {!unlocked && <LockBadge />}
     </Box>
   )
 })
 
-interface PracticeHeaderProps {
-  turn: Turn
-  menuOpen: boolean
-  onToggleMenu: () => void
-}
-
-export function PracticeHeader({
-  turn,
-  menuOpen,
-  onToggleMenu,
-}: PracticeHeaderProps): ReactElement {
-  const { t } = useTranslator()
-  const { index, wordIds } = turn.session
-  const total = wordIds.length
+const MuteButton = memo(function MuteButton(): ReactElement {
+  const [isMuted, setMuted] = usePreference(MUTED, false)
   return (
-    <Box className="flex-row items-center gap-2">
-      <Button
-        square
-        tone="plain"
-        icon="xmark"
-        label={t('practice.exit')}
-        testID="exit-session"
-        onPress={exit}
-      />
-      <Box className="flex-1 gap-0.5">
-        <Label
-          kind="caption"
-          color="ink-soft"
-          role="heading"
-          aria-level={1}
-          testID="progress"
-          className="text-center"
-        >
-          {t('common.fraction', { done: turn.finished ? index : index + 1, total })}
+    <Button
+      square
+      role="switch"
+      aria-checked={!isMuted}
+      icon={isMuted ? 'volume-xmark' : 'volume-high'}
+      tone={isMuted ? 'muted' : 'plain'}
+      label={useTranslator().t('sound.title')}
+      testID="mute"
+      onPress={() => setMuted(!isMuted)}
+    />
+  )
+})
+
+export function PracticeHeader(props: TurnPartProps): ReactElement {
+  const { turn, room, sound, premium, menuOpen, toggleMenu } = props
+  const { t } = useTranslator()
+  const { practice } = useStores()
+  const { done, position, total } = turn.progress
+  const showsUndo = useUndoOffer() !== null && room.isCompact
+  const exit = useCallback(() => practice.send({ type: 'pause' }).then(goHome), [practice])
+  return (
+    <Box className={`flex-row items-center ${room.isCramped ? 'gap-1' : 'gap-2'}`}>
+      <Button square tone="plain" icon="xmark" label={t('practice.exit')} testID="exit-session" onPress={exit} />
+      <Box className="flex-1 gap-0.5 px-0.5">
+        <Label kind="caption" color="ink-soft" role="heading" aria-level={1} testID="progress" className="text-center">
+          {t('common.fraction', { done: position, total })}
         </Label>
-        <ProgressBar label={t('practice.progress')} value={index} max={total} />
+        <ProgressBar label={t('practice.progress')} value={done} max={total} />
       </Box>
-      <FavoriteButton word={turn.word} premium={turn.premium} />
+      {showsUndo ? (
+        <UndoBar actionOnly />
+      ) : (
+        <>
+          {sound.hasVoice && <MuteButton />}
+          <FavoriteButton word={turn.word} premium={premium} />
+        </>
+      )}
       <Button
         square
         tone={menuOpen ? 'select' : 'plain'}
@@ -89,7 +84,7 @@ export function PracticeHeader({
         label={t('practice.menu')}
         aria-expanded={menuOpen}
         testID="practice-menu"
-        onPress={onToggleMenu}
+        onPress={toggleMenu}
       />
     </Box>
   )

@@ -1,67 +1,66 @@
-import { quizOptions } from '@vocab/core'
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from 'react'
+import { rulesOf, type Grader, type Press } from '@vocab/core'
+import type { Turn } from '@vocab/core/turn'
+import { useCallback, useEffect, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Page } from '@/components/Page'
-import { showNextWord } from '@/stores/practiceActions'
-import { UndoBar } from '@/widgets/UndoBar'
+import { HOLD_AFTER_SURPRISE_MS, useHoldOnChange, usePressGuard } from '@/components/pressGuard'
+import { speakWord } from '@/stores/speech'
+import { useStores } from '@/stores/useStores'
 import { FlashcardTurn } from './FlashcardTurn'
-import { PracticeHeader } from './PracticeHeader'
-import { PracticeMenu } from './PracticeMenu'
 import { QuizTurn } from './QuizTurn'
-import type { Turn } from './turn'
-import { useRoom } from './useRoom'
+import type { Sound, TurnProps } from './turnProps'
+import { useTurnSpeech } from './useSound'
 import { WritingTurn } from './WritingTurn'
 
-const GLANCE_MS = 1500
-/** There is a marked spelling to read as well. */
-const READ_MS = 2800
+const SCREENS = { typing: WritingTurn, flipping: FlashcardTurn, choosing: QuizTurn }
 
 /** A pointer on anything but the field must not take the focus, or the keyboard would close. */
 function keepFocus(event: MouseEvent): void {
   if ((event.target as Element).tagName !== 'INPUT') event.preventDefault()
 }
 
-function useAutomaticNextWord({ finished, remark }: Turn): void {
-  const waitsForLearner = finished?.chosenId !== undefined && finished.chosenId !== finished.wordId
-  const delay = remark?.kind === 'grade' && remark.grade.verdict === 'lenient' ? READ_MS : GLANCE_MS
+function useAutomaticAdvance({ place, advancesAfterMs }: Turn): void {
+  const { practice } = useStores()
+  const guard = usePressGuard()
   useEffect(() => {
-    if (!finished || waitsForLearner) return
-    const timer = setTimeout(showNextWord, delay)
+    if (advancesAfterMs === null) return
+    const timer = setTimeout(() => {
+      guard?.hold('buttons', HOLD_AFTER_SURPRISE_MS)
+      void practice.send({ type: 'showNext' })
+    }, advancesAfterMs)
     return () => clearTimeout(timer)
-  }, [finished, waitsForLearner, delay])
+  }, [practice, guard, place, advancesAfterMs])
 }
 
-export function PracticeLayout({ turn }: { turn: Turn }): ReactElement {
-  const { pool, session, word } = turn
-  const [menuOpen, setMenuOpen] = useState(false)
-  const [room, onLayout] = useRoom(menuOpen)
-  useAutomaticNextWord(turn)
+interface PracticeLayoutProps {
+  turn: Turn
+  grade: Grader
+  hearing: Omit<Sound, 'sayWord'>
+  premium: boolean
+}
 
-  const mode = session.wordModes[word.id]
-  const options = useMemo(
-    () => (mode === 'quiz' ? quizOptions(word, pool.words, session.id) : null),
-    [mode, word, pool, session.id],
-  )
+export function PracticeLayout({ turn, grade, hearing, premium }: PracticeLayoutProps): ReactElement {
+  const stores = useStores()
+  const { place, word } = turn
+  const [menuOpen, setMenuOpen] = useState(false)
   const toggleMenu = useCallback(() => setMenuOpen((open) => !open), [])
-  const props = { turn, ...room }
+  useAutomaticAdvance(turn)
+  useTurnSpeech(turn, hearing.canHear)
+  useHoldOnChange('buttons', `${place} ${turn.showsWord} ${turn.offer}`)
+
+  const press = useCallback(
+    (event: Press) => stores.practice.send({ ...event, on: place }),
+    [stores, place],
+  )
+  const sayWord = useCallback(() => speakWord(stores, word), [stores, word])
+  const sound = { ...hearing, sayWord }
+  const props: TurnProps = { turn, sound, grade, press, premium, menuOpen, toggleMenu }
+  const Screen = SCREENS[rulesOf(turn.kind).answeredBy]
 
   return (
     <Page fixed testID="practice">
-      <View
-        className={`flex-1 ${room.cramped ? 'gap-1 px-2 py-1' : room.snug ? 'gap-2 px-4 py-2' : 'gap-3 px-4 py-3'}`}
-        onLayout={onLayout}
-        onMouseDown={keepFocus}
-      >
-        <PracticeHeader turn={turn} menuOpen={menuOpen} onToggleMenu={toggleMenu} />
-        {menuOpen && <PracticeMenu {...props} onClose={toggleMenu} />}
-        {mode === 'writing' ? (
-          <WritingTurn {...props} menuOpen={menuOpen} onToggleMenu={toggleMenu} />
-        ) : options ? (
-          <QuizTurn key={word.id} {...props} options={options} />
-        ) : (
-          <FlashcardTurn key={word.id} {...props} />
-        )}
-        <UndoBar />
+      <View className="flex-1" onMouseDown={keepFocus}>
+        <Screen {...props} />
       </View>
     </Page>
   )

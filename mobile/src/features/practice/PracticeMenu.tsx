@@ -1,19 +1,18 @@
-import { MAX_REPS, MIN_REPS } from '@vocab/core'
+import { isOpen, MAX_REPS, MIN_REPS } from '@vocab/core'
 import type { ReactElement } from 'react'
 import { Button } from '@/components/Button'
 import { Card, Section } from '@/components/Card'
 import { Box } from '@/components/primitives'
 import { Stepper } from '@/components/Stepper'
 import { useTranslator } from '@/i18n'
-import { changeReps, reset } from '@/stores/practiceActions'
-import type { TurnProps } from './turn'
+import { usePractice, useStores } from '@/stores/useStores'
+import type { TurnPartProps } from './turnProps'
 
 /** Opens in the page, not over it: a modal would close the keyboard and hide the counter. */
-export function PracticeMenu(props: TurnProps & { onClose: () => void }): ReactElement {
-  const { turn, compact, onClose } = props
+export function PracticeMenu({ turn: { reps }, room, toggleMenu }: TurnPartProps): ReactElement {
   const { t, number } = useTranslator()
-  const { reps, status } = turn.session
-  const isOver = status === 'completed'
+  const { practice } = useStores()
+  const isOver = usePractice(({ session }) => !isOpen(session))
 
   const stepper = (
     <Stepper
@@ -21,23 +20,23 @@ export function PracticeMenu(props: TurnProps & { onClose: () => void }): ReactE
       shownValue={`${number(reps)}×`}
       less={{ label: t('reps.fewer'), disabled: isOver || reps <= MIN_REPS }}
       more={{ label: t('reps.more'), disabled: isOver || reps >= MAX_REPS }}
-      onStep={changeReps}
+      onStep={(by) => practice.send({ type: 'changeReps', by })}
     />
   )
   const resetButton = (
     <Button
       small
       tone="plain"
-      icon={compact ? undefined : 'rotate-left'}
+      icon={room.isCompact ? undefined : 'rotate-left'}
       label={t('practice.reset')}
       testID="reset-session"
       disabled={isOver}
-      className={compact ? 'flex-1' : ''}
-      onPress={() => reset().then(onClose)}
+      className={room.isCompact ? 'flex-1' : ''}
+      onPress={() => practice.send({ type: 'reset' }).then(toggleMenu)}
     />
   )
 
-  if (compact) {
+  if (room.isCompact) {
     return (
       <Box className="flex-row items-center gap-3">
         {stepper}

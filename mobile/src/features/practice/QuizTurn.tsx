@@ -2,74 +2,71 @@ import type { Word } from '@vocab/core'
 import type { ReactElement } from 'react'
 import { Button } from '@/components/Button'
 import { Box } from '@/components/primitives'
-import { Spoken } from '@/components/Spoken'
 import { useTranslator, WRITINGS } from '@/i18n'
-import { chooseOption, showNextWord } from '@/stores/practiceActions'
-import { WordAnswer, WordExample } from '@/widgets/WordAnswer'
+import { useStores } from '@/stores/useStores'
 import { PromptCard } from './PromptCard'
-import type { TurnProps } from './turn'
+import { ShownAnswer } from './ShownAnswer'
+import { TurnFrame } from './TurnFrame'
+import type { TurnProps } from './turnProps'
 import { useKeyboardStart } from './useKeyboardStart'
-import { LastWordNote, Verdict } from './Verdict'
+import { useRoom } from './useRoom'
 import { WordActions } from './WordActions'
 
-export function QuizTurn({ options, ...props }: TurnProps & { options: Word[] }): ReactElement {
+export function QuizTurn(props: TurnProps): ReactElement {
   const { t } = useTranslator()
-  const { session, word, finished, remark } = props.turn
-  const showsAnswer = finished !== null || session.help !== null
-  const isRight = finished?.chosenId === word.id
-  const message = t(isRight ? 'practice.correct' : 'practice.notQuite')
-  const firstControl = useKeyboardStart(finished)
+  const { practice } = useStores()
+  const { turn, press } = props
+  const { word, isFinished } = turn
+  const { room, onLayout } = useRoom(props.menuOpen)
+  const firstControl = useKeyboardStart(turn.place)
 
-  function optionButton(option: Word): ReactElement {
+  function optionButton({ id, term }: Word): ReactElement {
     const look =
-      showsAnswer && option === word
+      turn.showsWord && id === word.id
         ? ({ tone: 'good', icon: 'check' } as const)
-        : option.id === finished?.chosenId
+        : id === turn.chosenId
           ? ({ tone: 'danger', icon: 'xmark' } as const)
           : ({ tone: 'plain' } as const)
     return (
       <Button
-        key={option.id}
+        key={id}
         {...look}
-        label={option.term}
+        label={term}
         writing={WRITINGS[word.lang]}
         testID="quiz-option"
         className="min-w-[45%] grow"
-        onPress={() => chooseOption(word, option)}
+        onPress={() => press({ type: 'choose', optionId: id, term })}
       />
     )
   }
+  const card = (
+    <PromptCard {...props} room={room}>
+      <ShownAnswer {...props} />
+    </PromptCard>
+  )
 
   return (
-    <>
-      <PromptCard {...props} mode="quiz" crowded={showsAnswer}>
-        <Spoken says={finished ? `${message} ${word.term}` : ''} className="items-center gap-1">
-          {showsAnswer && <WordAnswer word={word} />}
-          {finished && <Verdict kind={isRight ? 'exact' : 'wrong'} message={message} />}
-          {finished && <WordExample word={word} />}
-          {remark?.kind === 'lastWord' && <LastWordNote />}
-        </Spoken>
-      </PromptCard>
+    <TurnFrame {...props} room={room} onLayout={onLayout} card={card}>
       {/* The focus starts on the group, so that an Enter left over from typing picks nothing. */}
       <Box
-        ref={finished ? undefined : firstControl}
+        ref={isFinished ? undefined : firstControl}
         tabIndex={-1}
         testID="quiz-options"
         className="flex-row flex-wrap gap-2 web:outline-none"
       >
-        {options.map(optionButton)}
+        {turn.options?.map(optionButton)}
       </Box>
-      {finished ? (
+      {isFinished ? (
         <Button
           ref={firstControl}
           small
           label={t('practice.next')}
           testID="next"
-          onPress={showNextWord}
+          onPress={() => practice.send({ type: 'showNext' })}
         />
       ) : (
-        <WordActions cramped={props.cramped} />
+        <WordActions actions={turn.actions} isCramped={room.isCramped} press={press} />
       )}
-    </>
+    </TurnFrame>
   )
 }

@@ -1,53 +1,49 @@
+import type { TurnAction } from '@vocab/core'
 import { memo, type ReactElement } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { Button } from '@/components/Button'
 import { Box } from '@/components/primitives'
 import { useTranslator } from '@/i18n'
-import { markKnown, reveal, skip } from '@/stores/practiceActions'
+import type { TurnProps } from './turnProps'
 
 const MIN_WIDTH_FOR_ICONS = 390
 
-interface WordActionsProps {
-  cramped: boolean
-  /** While a finished word is shown, these would act on the next one, unseen. */
-  disabled?: boolean
+const BUTTONS = [
+  { action: 'reveal', icon: 'eye', testID: 'reveal' },
+  { action: 'skip', icon: 'forward-step', testID: 'skip' },
+  { action: 'markKnown', icon: 'circle-check', testID: 'mark-known' },
+] as const
+
+interface WordActionsProps extends Pick<TurnProps, 'press'> {
+  /** The others stay in their places, disabled. */
+  actions: readonly TurnAction[]
+  isCramped: boolean
 }
 
 export const WordActions = memo(function WordActions(props: WordActionsProps): ReactElement {
-  const { cramped, disabled } = props
+  const { actions, isCramped, press } = props
   const { t } = useTranslator()
   // Three labels fit in one row of a narrow phone only without their icons.
-  const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS || cramped
-  const common = {
-    small: true,
-    square: cramped,
-    tone: 'plain',
-    disabled,
-    className: cramped ? '' : 'grow',
-  } as const
+  const isWide = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS
   return (
-    <Box className={`flex-row ${cramped ? 'gap-1' : 'flex-wrap gap-2'}`}>
-      <Button
-        {...common}
-        icon={hasIcons ? 'eye' : undefined}
-        label={t('practice.reveal')}
-        testID="reveal"
-        onPress={reveal}
-      />
-      <Button
-        {...common}
-        icon={hasIcons ? 'forward-step' : undefined}
-        label={t('practice.skip')}
-        testID="skip"
-        onPress={skip}
-      />
-      <Button
-        {...common}
-        icon={hasIcons ? 'circle-check' : undefined}
-        label={t('practice.markKnown')}
-        testID="mark-known"
-        onPress={markKnown}
-      />
+    <Box className={`flex-row ${isCramped ? 'gap-1' : 'flex-wrap gap-2'}`}>
+      {BUTTONS.map(({ action, icon, testID }) => {
+        const square = isCramped && action !== 'reveal'
+        return (
+          <Button
+            key={action}
+            small
+            square={square}
+            tone="plain"
+            icon={square || (isWide && !isCramped) ? icon : undefined}
+            label={t(`practice.${action}`)}
+            testID={testID}
+            disabled={!actions.includes(action)}
+            className={isCramped ? '' : 'grow'}
+            onPress={() => press({ type: action })}
+          />
+        )
+      })}
     </Box>
   )
 })

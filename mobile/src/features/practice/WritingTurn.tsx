@@ -1,3 +1,4 @@
+import { hasAppKeys } from '@vocab/core'
 import { useFocusEffect } from 'expo-router'
 import { useCallback, useEffect, type ReactElement } from 'react'
 import type { TextInputSubmitEditingEvent } from 'react-native'
@@ -5,96 +6,117 @@ import { Button } from '@/components/Button'
 import { Box } from '@/components/primitives'
 import { TextField } from '@/components/TextField'
 import { useTranslator, WRITINGS } from '@/i18n'
-import { connectField, readFieldText } from '@/stores/fieldText'
-import { submitAnswer, typeAnswer, warmUpGrader } from '@/stores/writingActions'
 import { LetterKeys } from './LetterKeys'
 import { PromptCard } from './PromptCard'
-import { RepCounter } from './RepCounter'
-import type { TurnProps } from './turn'
-import { useAnswerField } from './useAnswerField'
+import { TurnFrame } from './TurnFrame'
+import type { TurnProps } from './turnProps'
+import { useAppKeys } from './useAppKeys'
+import { useRoom } from './useRoom'
+import { useTyping } from './useTyping'
 import { WordActions } from './WordActions'
-import { WritingFeedback } from './WritingFeedback'
-
-interface WritingTurnProps extends TurnProps {
-  menuOpen: boolean
-  onToggleMenu: () => void
-}
+import { OfferButton, WritingFeedback } from './WritingFeedback'
 
 /** Stays mounted from one written word to the next, and so do the focus and the keyboard. */
-export function WritingTurn({ menuOpen, onToggleMenu, ...props }: WritingTurnProps): ReactElement {
-  const { turn, short, cramped } = props
-  const { pool, session, word, finished, remark } = turn
+export function WritingTurn(props: TurnProps): ReactElement {
+  const { turn, sound, grade, menuOpen, press } = props
+  const { word, isFinished } = turn
+  const { lang } = word
   const { t } = useTranslator()
-  const { ref, write, caret, props: fieldProps } = useAnswerField()
-  const focus = useCallback(() => void (ref.current?.isFocused() || ref.current?.focus()), [ref])
+  const { room, onLayout } = useRoom(menuOpen)
+  const { isCramped } = room
+  const { ref, props: fieldProps, field, focus, submit, check } = useTyping(grade, sound.canHear)
+  const { Keys, isUndecided, open: openKeys, close: closeKeys } = useAppKeys(lang)
+  const hasKeys = Keys !== undefined
 
-  useEffect(() => connectField(write), [write])
   useFocusEffect(focus)
   // After a button was reached by Tab, typing goes on without a way back to the field.
-  useEffect(focus, [focus, word, session.help, session.wordIds, remark])
-  useEffect(() => void (menuOpen || focus()), [focus, menuOpen])
+  useEffect(() => void (menuOpen || focus()), [focus, menuOpen, turn])
+  useEffect(focus, [focus, turn.place, turn.showsWord])
+  // A system keyboard comes or goes only when the field takes the focus anew.
   useEffect(() => {
-    const timer = setTimeout(() => warmUpGrader(pool), 50)
-    return () => clearTimeout(timer)
-  }, [pool])
+    const input = ref.current
+    input?.focus()
+    return () => input?.blur()
+  }, [ref, hasKeys])
 
-  const insert = useCallback(
-    (letter: string) => {
-      const before = readFieldText()
-      const { start, end } = caret() ?? { start: before.length, end: before.length }
-      const text = before.slice(0, start) + letter + before.slice(end)
-      write(text, start + letter.length)
-      typeAnswer(text)
-      focus()
-    },
-    [caret, write, focus],
+  const onSubmitEditing = useCallback(
+    ({ nativeEvent }: TextInputSubmitEditingEvent) => submit(nativeEvent.text),
+    [submit],
   )
-  const submit = useCallback(
-    ({ nativeEvent }: TextInputSubmitEditingEvent) => void submitAnswer(nativeEvent.text, pool),
-    [pool],
-  )
-  const check = useCallback(() => submitAnswer(readFieldText(), pool), [pool])
 
-  const actions = <WordActions cramped={cramped} disabled={finished !== null} />
-  const label = t('practice.answer', { language: t(`language.${word.lang}`) })
+  const actions = <WordActions actions={turn.actions} isCramped={isCramped} press={press} />
+  const reason = turn.attempt?.grade.reason
+  const offersKeys = hasAppKeys(lang) && !hasKeys
+  const urgesKeys = offersKeys && (reason === 'script' || (isUndecided && turn.progress.done === 0))
+  const keysButton = offersKeys && (
+    <Button
+      small
+      square={!urgesKeys}
+      tone={urgesKeys ? 'select' : 'plain'}
+      icon={urgesKeys && isCramped ? undefined : 'keyboard'}
+      label={t(isCramped ? 'keys.title' : 'keys.use')}
+      testID="script-keys"
+      className={urgesKeys ? 'flex-1' : ''}
+      onPress={openKeys}
+    />
+  )
+  const letters = (
+    <Box className={`flex-row gap-1 ${isCramped ? 'flex-1' : ''}`}>
+      {keysButton}
+      {!urgesKeys && <LetterKeys lang={lang} inOneRow={room.isCompact} field={field} />}
+    </Box>
+  )
+  const card = (
+    <PromptCard {...props} room={room}>
+      <WritingFeedback {...props} room={room} offersInside={!hasKeys || !isCramped} />
+    </PromptCard>
+  )
+
   return (
     <>
-      <PromptCard
-        {...props}
-        mode="writing"
-        counter={<RepCounter {...props} onPress={onToggleMenu} />}
-        crowded={Boolean(finished ?? remark ?? session.help)}
-      >
-        <WritingFeedback {...props} />
-      </PromptCard>
-      <Box className="flex-row items-center gap-2">
-        <TextField
-          ref={ref}
-          {...fieldProps}
-          label={label}
-          placeholder={t('practice.answerHint')}
-          writing={WRITINGS[word.lang]}
-          testID="answer-input"
-          className="flex-1"
-          enterKeyHint="go"
-          importantForAutofill="no"
-          disableFullscreenUI
-          onSubmitEditing={submit}
+      <TurnFrame {...props} room={room} onLayout={onLayout} card={card}>
+        <Box className="flex-row items-center gap-2">
+          <TextField
+            ref={ref}
+            {...fieldProps}
+            label={t('practice.answer', { language: t(`language.${lang}`) })}
+            placeholder={t(lang === 'ja' || lang === 'zh' ? `turn.answerHint.${lang}` : 'practice.answerHint')}
+            writing={WRITINGS[lang]}
+            testID="answer-input"
+            className="flex-1"
+            enterKeyHint="go"
+            inputMode={hasKeys ? 'none' : undefined}
+            importantForAutofill="no"
+            disableFullscreenUI
+            onSubmitEditing={onSubmitEditing}
+          />
+          {!hasKeys && (
+            <Button
+              instant
+              square={isCramped}
+              icon={isCramped ? (isFinished ? 'arrow-right' : 'check') : undefined}
+              label={t(isFinished ? 'practice.next' : 'practice.check')}
+              testID="check"
+              className="max-w-[45%]"
+              onPress={check}
+            />
+          )}
+        </Box>
+        <Box className={isCramped ? 'flex-row justify-between gap-1' : 'gap-2'}>
+          {isCramped && actions}
+          {hasKeys ? isCramped && <OfferButton {...props} className="shrink" /> : letters}
+          {!isCramped && actions}
+        </Box>
+      </TurnFrame>
+      {Keys && hasAppKeys(lang) && (
+        <Keys
+          lang={lang}
+          field={field}
+          copying={turn.showsWord && !isFinished ? word.term : null}
+          onCheck={check}
+          onClose={closeKeys}
         />
-        <Button
-          square={cramped}
-          icon={cramped ? (finished ? 'arrow-right' : 'check') : undefined}
-          label={t(finished ? 'practice.next' : 'practice.check')}
-          testID="check"
-          className="max-w-[45%]"
-          onPress={check}
-        />
-      </Box>
-      <Box className={cramped ? 'flex-row gap-2' : 'gap-2'}>
-        {cramped && actions}
-        <LetterKeys lang={word.lang} inOneRow={short} onInsert={insert} />
-        {!cramped && actions}
-      </Box>
+      )}
     </>
   )
 }

@@ -1,5 +1,6 @@
-import type { RefObject } from 'react'
-import type { TextInput, TextInputProps } from 'react-native'
+import type { ComponentProps, RefObject } from 'react'
+import type { TextInput } from 'react-native'
+import type { TextField } from '@/components/TextField'
 
 export interface Caret {
   start: number
@@ -9,7 +10,18 @@ export interface Caret {
 /** An uncontrolled text field that the app can still write to between keys. */
 export interface AnswerField {
   ref: RefObject<TextInput | null>
-  props: TextInputProps
+  props: Partial<ComponentProps<typeof TextField>>
   write(text: string, caret?: number): void
   caret(): Caret | undefined
 }
+
+export interface AnswerFieldOptions {
+  initialText: string
+  onType(text: string): void
+  onTooLong(): void
+}
+
+export type UseAnswerField = (options: AnswerFieldOptions) => AnswerField
+
+/** A keyboard can report the last attempt once more after it was cleared, but only this soon. */
+export const LATE_CHANGE_MS = 250

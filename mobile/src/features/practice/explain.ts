@@ -1,5 +1,5 @@
-import { MAX_ANSWER_LENGTH, type Word } from '@vocab/core'
-import { markDifference, type Grade, type Segment } from '@vocab/core/grading'
+import { hasAppKeys, MAX_ANSWER_LENGTH, type Word } from '@vocab/core'
+import { markDifference, type Grade, type Hint, type Retry, type Segment } from '@vocab/core/grading'
 import type { Translator } from '@/i18n'
 
 const FAR_OFF: Grade['reason'][] = ['different', 'other_word', 'swapped']
@@ -21,19 +21,27 @@ export function nameLetters({ t }: Translator, grade: Grade, attempt: string, wo
   return t(letters.typed === '' ? 'letters.missing' : 'letters.replaced', letters)
 }
 
+const hintInWords = ({ t }: Translator, hint: Hint): string =>
+  hint.kind === 'length'
+    ? t('hint.length', { count: hint.letters })
+    : t(`hint.${hint.kind}`, { text: hint.text })
+
+function explainRetry(translator: Translator, { reason, hint, meaning }: Retry, word: Word): string {
+  const { t } = translator
+  const values = { language: t(`language.${word.lang}`), limit: MAX_ANSWER_LENGTH, meaning: meaning ?? '' }
+  if (reason === 'other_form') return t(word.pos === 'verb' ? 'retry.verbForm' : word.pos === 'noun' ? 'retry.nounForm' : 'retry.other_form')
+  if (reason === 'script' && hasAppKeys(word.lang)) return t('retry.scriptWithKeys', values)
+  const why = t(reason === 'other_sense' && meaning ? 'retry.otherMeaning' : `retry.${reason}`, values)
+  return hint ? `${why} ${hintInWords(translator, hint)}` : why
+}
+
 /** A grade as a sentence in the learner's language. */
-export function explain({ t }: Translator, grade: Grade, word: Word): string {
-  if (grade.verdict === 'exact') return t('practice.correct')
-  if (grade.verdict === 'retry') {
-    const language = t(`language.${word.lang}`)
-    return t(`retry.${grade.reason}`, {
-      language,
-      hint: grade.hint ?? '',
-      limit: MAX_ANSWER_LENGTH,
-    })
-  }
-  if (grade.verdict === 'wrong' && grade.meaning !== undefined) {
-    return t('fault.meaning', { meaning: grade.meaning })
-  }
-  return t(grade.verdict === 'wrong' ? `fault.${grade.reason}` : `lenient.${grade.reason}`)
+export function explain(translator: Translator, grade: Grade, word: Word): string {
+  const { t } = translator
+  if (grade.verdict === 'exact') return t('turn.citedForm')
+  if (grade.verdict === 'retry') return explainRetry(translator, grade, word)
+  if (grade.verdict === 'lenient') return t(`lenient.${grade.reason}`)
+  return grade.meaning === undefined
+    ? t(`fault.${grade.reason}`)
+    : t('fault.meaning', { meaning: grade.meaning })
 }

@@ -1,59 +1,67 @@
-import { useCallback, useEffect, useRef } from 'react'
+import { MAX_FIELD_LENGTH } from '@vocab/core'
+import { useCallback, useEffect, useMemo, useRef } from 'react'
 import type { TextInput } from 'react-native'
-import { readFieldText } from '@/stores/fieldText'
-import { MAX_FIELD_LENGTH, refuseLongText, typeAnswer } from '@/stores/writingActions'
-import type { AnswerField } from './answerField'
+import { LATE_CHANGE_MS, type UseAnswerField } from './answerField'
 
 /**
  * Takes the field's key events before React does, all but Enter. For each one React would walk the
  * whole component tree, which more than doubles what a key costs.
  */
-function listenDirectly(input: HTMLInputElement, signal: AbortSignal): void {
-  function take<E extends Event>(
-    from: EventTarget,
-    name: string,
-    handle?: (event: E) => void,
-  ): void {
-    const listener = (event: Event): void => {
-      if (event.target !== input || (event as KeyboardEvent).key === 'Enter') return
-      event.stopPropagation()
-      handle?.(event as E)
-    }
-    from.addEventListener(name, listener, { capture: true, signal })
+function listenDirectly(
+  input: HTMLInputElement,
+  signal: AbortSignal,
+  handlers: Record<string, () => void>,
+): void {
+  const names = ['keypress', 'keyup', 'textInput', 'selectionchange', ...Object.keys(handlers)]
+  const listener = (event: Event): void => {
+    if (event.target !== input || (event as KeyboardEvent).key === 'Enter') return
+    event.stopPropagation()
+    handlers[event.type]?.()
   }
-
-  for (const name of ['keydown', 'keypress', 'keyup', 'textInput']) take(document, name)
-  take(window, 'selectionchange')
-  take(document, 'input', () => typeAnswer(input.value))
-  // The browser lays pasted text out before it reports the change, so this cannot wait for that.
-  take<InputEvent>(document, 'beforeinput', (event) => {
-    if ((event.data?.length ?? 0) <= MAX_FIELD_LENGTH) return
-    event.preventDefault()
-    refuseLongText()
-  })
+  for (const name of names) window.addEventListener(name, listener, { capture: true, signal })
 }
 
-const FIELD_PROPS = { blurOnSubmit: false }
-
-export function useAnswerField(): AnswerField {
+export const useAnswerField: UseAnswerField = ({ initialText, onType, onTooLong }) => {
   const ref = useRef<TextInput & HTMLInputElement>(null)
+  const textAtMount = useRef(initialText)
+  const composition = useRef({ isOpen: false, cutShortAt: -Infinity })
 
   const write = useCallback((text: string, caret = text.length) => {
     if (!ref.current) return
+    const { isOpen, cutShortAt } = composition.current
     ref.current.value = text
+    composition.current = { isOpen: false, cutShortAt: isOpen && text === '' ? performance.now() : cutShortAt }
     if (caret < text.length) ref.current.setSelectionRange(caret, caret)
+    else if (text !== '') ref.current.scrollLeft = ref.current.dir === 'rtl' ? -1e6 : 1e6
   }, [])
 
+  useEffect(() => write(textAtMount.current), [write])
   useEffect(() => {
+    const input = ref.current
+    if (!input) return
     const mounted = new AbortController()
-    write(readFieldText())
-    if (ref.current) listenDirectly(ref.current, mounted.signal)
+    listenDirectly(input, mounted.signal, {
+      keydown: () => (composition.current.cutShortAt = -Infinity),
+      compositionstart: () => (composition.current = { isOpen: true, cutShortAt: -Infinity }),
+      compositionend: () => (composition.current.isOpen = false),
+      input() {
+        // An input method may still commit the text that Check has already taken.
+        const isLate = performance.now() - composition.current.cutShortAt < 2 * LATE_CHANGE_MS
+        composition.current.cutShortAt = -Infinity
+        if (isLate) input.value = ''
+        onType(input.value)
+      },
+    })
     return () => mounted.abort()
-  }, [write])
+  }, [onType])
 
   const caret = useCallback(
     () => ({ start: ref.current?.selectionStart ?? 0, end: ref.current?.selectionEnd ?? 0 }),
     [],
   )
-  return { ref, write, caret, props: FIELD_PROPS }
+  const props = useMemo(
+    () => ({ blurOnSubmit: false, limit: { length: MAX_FIELD_LENGTH, onRefused: onTooLong } }),
+    [onTooLong],
+  )
+  return { ref, write, caret, props }
 }

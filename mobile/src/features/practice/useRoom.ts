@@ -1,29 +1,35 @@
 import { useCallback, useState } from 'react'
-import type { LayoutChangeEvent } from 'react-native'
+import { useWindowDimensions, type LayoutChangeEvent } from 'react-native'
 
 /** What gives way as height runs short, mostly to the keyboard. */
 export interface Room {
-  /** Feedback takes the place of the example. */
-  snug: boolean
-  /** The prompt shares a line with the counter. */
-  compact: boolean
-  /** The letter keys keep to one row, which scrolls. */
-  short: boolean
-  /** Buttons lose their labels and share the letter keys' row. */
-  cramped: boolean
+  /** Feedback takes the place of the prompt's example. */
+  dropsExample: boolean
+  /** The prompt shares a line with the counter, and the letter keys keep to one row. */
+  isCompact: boolean
+  /** Skip and Mark known lose their labels, and all buttons share one row. */
+  isCramped: boolean
 }
 
-const MENU_HEIGHT = 120
+export interface MeasuredRoom {
+  room: Room
+  onLayout(event: LayoutChangeEvent): void
+}
 
-export function useRoom(menuOpen: boolean): [Room, (event: LayoutChangeEvent) => void] {
-  const [height, setHeight] = useState(Infinity)
+const MENU_HEIGHT = 60
+
+export function useRoom(menuOpen: boolean): MeasuredRoom {
+  // The window stands in until the first layout, so that the screen does not open in another shape.
+  const { height: windowHeight, fontScale } = useWindowDimensions()
+  const [measured, setMeasured] = useState<number>()
   const onLayout = useCallback(
-    (event: LayoutChangeEvent) => setHeight(event.nativeEvent.layout.height),
+    (event: LayoutChangeEvent) => setMeasured(event.nativeEvent.layout.height),
     [],
   )
+  const height = (measured ?? windowHeight) / Math.sqrt(fontScale)
   const left = height - (menuOpen ? MENU_HEIGHT : 0)
-  return [
-    { snug: left < 700, compact: left < 540, short: height < 540, cramped: height < 400 },
+  return {
+    room: { dropsExample: left < 640, isCompact: height < 540, isCramped: height < 400 },
     onLayout,
-  ]
+  }
 }

@@ -4,12 +4,14 @@ import { Card } from '@/components/Card'
 import { Notice } from '@/components/Notice'
 import { Row } from '@/components/Row'
 import { useTranslator } from '@/i18n'
-import { signOut } from '@/stores/accountActions'
+import { signOut } from '@/stores/account/accountActions'
+import { useStores } from '@/stores/useStores'
 import { useRequest } from '@/widgets/useRequest'
 import { EraseSheet } from './EraseSheet'
 
 export function AccountCard({ signedIn }: { signedIn: boolean }): ReactElement {
   const { t } = useTranslator()
+  const stores = useStores()
   const [erasing, setErasing] = useState(false)
   const { failure, run } = useRequest()
   const scope = signedIn ? 'account' : 'device'
@@ -21,7 +23,7 @@ export function AccountCard({ signedIn }: { signedIn: boolean }): ReactElement {
           title={t('settings.signOut')}
           detail={t('settings.signedIn')}
           testID="sign-out"
-          onPress={() => run(signOut)}
+          onPress={() => run(() => signOut(stores))}
         />
       ) : (
         <Row

@@ -4,7 +4,8 @@ import { Label } from '@/components/Label'
 import { Notice } from '@/components/Notice'
 import { Sheet } from '@/components/Sheet'
 import { useTranslator } from '@/i18n'
-import { deleteAccount, eraseDevice } from '@/stores/accountActions'
+import { deleteAccount, eraseDevice } from '@/stores/account/accountActions'
+import { useStores } from '@/stores/useStores'
 import { useRequest } from '@/widgets/useRequest'
 
 interface EraseSheetProps {
@@ -15,6 +16,7 @@ interface EraseSheetProps {
 /** Asks twice. On success the profile is gone, and the app returns to Onboarding by itself. */
 export function EraseSheet({ scope, onClose }: EraseSheetProps): ReactElement {
   const { t } = useTranslator()
+  const stores = useStores()
   const [isLastStep, setLastStep] = useState(false)
   const { busy, failure, run } = useRequest()
   const cancel = (
@@ -52,7 +54,7 @@ export function EraseSheet({ scope, onClose }: EraseSheetProps): ReactElement {
         label={t(busy ? 'common.loading' : failure ? 'common.retry' : 'erase.confirm')}
         testID="erase-confirm"
         disabled={busy}
-        onPress={() => run(scope === 'account' ? deleteAccount : eraseDevice)}
+        onPress={() => run(() => (scope === 'account' ? deleteAccount : eraseDevice)(stores))}
       />
       {cancel}
     </Sheet>

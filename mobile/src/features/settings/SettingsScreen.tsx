@@ -1,62 +1,30 @@
-import { isUnlocked } from '@vocab/core'
-import { router } from 'expo-router'
 import type { ReactElement } from 'react'
 import { Card, Section } from '@/components/Card'
 import { Label } from '@/components/Label'
 import { Page } from '@/components/Page'
-import { Row, SwitchRow } from '@/components/Row'
+import { Row } from '@/components/Row'
 import { useTranslator } from '@/i18n'
-import { usePremium } from '@/stores/premiumStore'
-import {
-  setDefaultReps,
-  setStrict,
-  useProfile,
-  useStrict,
-  type Profile,
-} from '@/stores/profileStore'
+import { usePremium } from '@/stores/account/premium'
+import type { Profile } from '@/stores/tables'
+import { useProfile } from '@/stores/useStores'
 import { openPaywall } from '@/widgets/leave'
-import { pairInWords } from '@/widgets/PairPicker'
-import { PremiumTag } from '@/widgets/PremiumTag'
-import { RepsPicker } from '@/widgets/RepsPicker'
 import { AccountCard } from './AccountCard'
+import { BackupCard } from './BackupCard'
+import { LearningCard, WritingCard } from './PreferenceCards'
 
 function Settings({ profile }: { profile: Profile }): ReactElement {
-  const translator = useTranslator()
-  const { t } = translator
-  const { targetLang, defaultReps, userId } = profile
+  const { t } = useTranslator()
   const premium = usePremium()
-  const strict = useStrict(targetLang)
-  const canChangePair = isUnlocked('changeLanguages', premium)
   return (
     <Page inTabs testID="settings">
       <Label kind="title" role="heading" aria-level={1}>
         {t('tab.settings')}
       </Label>
       <Section title={t('settings.learning')}>
-        <Card>
-          <Row
-            icon="language"
-            title={t('pair.change')}
-            detail={pairInWords(translator, profile)}
-            badge={<PremiumTag locked={!canChangePair} />}
-            testID="change-languages"
-            onPress={() => router.push(canChangePair ? '/languages' : '/paywall')}
-          />
-          <SwitchRow
-            icon="spell-check"
-            title={t('settings.strict')}
-            detail={t('settings.strictHint', { language: t(`language.${targetLang}`) })}
-            testID="strict-spelling"
-            value={strict}
-            onChange={(value) => setStrict(targetLang, value)}
-          />
-          <RepsPicker
-            title={t('settings.defaultReps')}
-            testID="default-reps"
-            value={defaultReps}
-            onChange={setDefaultReps}
-          />
-        </Card>
+        <LearningCard profile={profile} />
+      </Section>
+      <Section title={t('settings.writing')}>
+        <WritingCard lang={profile.targetLang} />
       </Section>
       <Card>
         <Row
@@ -68,8 +36,11 @@ function Settings({ profile }: { profile: Profile }): ReactElement {
           onPress={openPaywall}
         />
       </Card>
-      <Section title={t('settings.account')} hint={t('settings.onDevice')}>
-        <AccountCard signedIn={userId !== null} />
+      <Section title={t('backup.title')} hint={t('settings.onDevice')}>
+        <BackupCard />
+      </Section>
+      <Section title={t('settings.account')}>
+        <AccountCard signedIn={profile.userId !== null} />
       </Section>
       <Label kind="note" color="ink-soft">
         {t('settings.credits')}

@@ -2,8 +2,11 @@ import type { ReactElement } from 'react'
 import { Section } from '@/components/Card'
 import { Box } from '@/components/primitives'
 import { RangeSlider } from '@/components/RangeSlider'
+import { Segmented } from '@/components/Segmented'
 import { Stepper } from '@/components/Stepper'
 import { useTranslator } from '@/i18n'
+
+const PRESETS = [5, 10, 20, 30, 50]
 
 interface CountPickerProps {
   count: number
@@ -11,11 +14,17 @@ interface CountPickerProps {
   onChange: (count: number) => void
 }
 
-/** A slider over thousands of words cannot hit one number, so a stepper stands beside it. */
+/** A slider over thousands of words cannot hit one number, so presets and a stepper stand by it. */
 export function CountPicker({ count, available, onChange }: CountPickerProps): ReactElement {
   const { t, number } = useTranslator()
+  const presets = PRESETS.map((value) => ({
+    value,
+    label: number(value),
+    testID: `count-${value}`,
+    disabled: value > available,
+  }))
   return (
-    <Box>
+    <Box className="gap-2">
       <Box className="flex-row flex-wrap items-center justify-between gap-2">
         <Section title={t('setup.count')} hint={t('setup.available', { total: available })} />
         <Stepper
@@ -26,6 +35,7 @@ export function CountPicker({ count, available, onChange }: CountPickerProps): R
           onStep={(by) => onChange(count + by)}
         />
       </Box>
+      <Segmented label={t('setup.count')} options={presets} value={count} onChange={onChange} />
       <RangeSlider
         label={t('setup.count')}
         testID="count-slider"

@@ -1,5 +1,6 @@
-import { availableWords, chooseWords, isUnlocked, MODES, type Mode } from '@vocab/core'
-import { router } from 'expo-router'
+import { MODES, openPartOf, TOPICS, type Mode } from '@vocab/core'
+import { chooseWords } from '@vocab/core/review'
+import { router, useLocalSearchParams } from 'expo-router'
 import { useMemo, useState, type ReactElement } from 'react'
 import { Button } from '@/components/Button'
 import { Card, Section, Wrap } from '@/components/Card'
@@ -8,11 +9,12 @@ import { Notice } from '@/components/Notice'
 import { Page } from '@/components/Page'
 import { SwitchRow } from '@/components/Row'
 import { useTranslator } from '@/i18n'
-import { useMarks } from '@/stores/marksStore'
-import { usePremium } from '@/stores/premiumStore'
-import { readSetupChoices, saveSetupChoices, type SetupChoices } from '@/stores/profileStore'
-import { readHistory } from '@/stores/progressStore'
-import { beginSession } from '@/stores/sessionActions'
+import { readSetupChoices } from '@/stores/preferences'
+import { useStanding, wordsFitting } from '@/stores/review'
+import { beginSession } from '@/stores/sessions'
+import { useHasVoice, useVoiceWatch } from '@/stores/speech'
+import type { SetupChoices } from '@/stores/tables'
+import { useStores } from '@/stores/useStores'
 import { BackHeader } from '@/widgets/BackHeader'
 import { CategoryChips, LevelChips, toggled } from '@/widgets/FilterChips'
 import { MODE_ICONS } from '@/widgets/modeIcons'
@@ -23,33 +25,33 @@ import { CountPicker } from './CountPicker'
 
 function Setup({ pool, profile }: PoolProps): ReactElement {
   const { t } = useTranslator()
-  const premium = usePremium()
-  const marks = useMarks(pool.lang)
+  const stores = useStores()
+  const standing = useStanding(pool)
+  const { premium } = standing
+  const hasVoice = useHasVoice(pool.lang)
+  useVoiceWatch()
+  const params = useLocalSearchParams<{ topic?: string }>()
+  const topic = TOPICS.find((id) => id === params.topic)
   const [choices, setChoices] = useState((): SetupChoices => {
-    // Remembered filters may belong to another language, or to a Premium that has ended.
-    const last = readSetupChoices()
-    const open = pool.categories.filter((category) => isUnlocked(category, premium))
-    return {
-      ...last,
-      levels: last.levels.filter((level) => isUnlocked(level, premium)),
-      categoryIds: open.map(({ id }) => id).filter((id) => last.categoryIds.includes(id)),
-    }
+    const last = readSetupChoices(stores)
+    const filter = topic ? { levels: [], categoryIds: [topic] } : last
+    return { ...last, ...openPartOf(filter, pool.categories, premium) }
   })
   const change = (part: Partial<SetupChoices>): void => setChoices((all) => ({ ...all, ...part }))
 
   const { levels, categoryIds, includeKnown, modes } = choices
   const words = useMemo(
-    () => availableWords(pool.words, { levels, categoryIds, includeKnown }, { marks, premium }),
-    [pool, levels, categoryIds, includeKnown, marks, premium],
+    () => wordsFitting(standing, { levels, categoryIds, includeKnown }),
+    [standing, levels, categoryIds, includeKnown],
   )
   const count = Math.min(choices.count, words.length)
-  const reps = choices.reps ?? profile.defaultReps
   const obstacle =
     count === 0 ? t('filter.noMatch') : modes.length === 0 ? t('setup.needsMode') : null
+  const isTopicAlone = topic && categoryIds.join() === topic
 
   const guard = useSessionGuard(async () => {
-    const wordIds = chooseWords(words, count, readHistory(pool.lang)).map(({ id }) => id)
-    await Promise.all([saveSetupChoices(choices), beginSession(profile, { wordIds, modes, reps })])
+    const chosen = chooseWords(words, count, standing.memories, standing.date)
+    await beginSession(stores, chosen, { choices, remembersChoices: true })
     router.replace('/practice')
   })
 
@@ -68,7 +70,7 @@ function Setup({ pool, profile }: PoolProps): ReactElement {
   return (
     <Page
       testID="setup"
-      header={<BackHeader title={t('home.newSession')} />}
+      header={<BackHeader title={t(isTopicAlone ? `topic.${topic}` : 'home.newSession')} />}
       footer={
         <>
           {obstacle !== null && <Notice tone="amber" message={obstacle} />}
@@ -82,27 +84,43 @@ function Setup({ pool, profile }: PoolProps): ReactElement {
       }
     >
       <Card>
-        <LevelChips {...filterProps} />
-        <CountPicker
-          count={count}
-          available={words.length}
-          onChange={(next) => change({ count: next })}
-        />
+        <CountPicker count={count} available={words.length} onChange={(next) => change({ count: next })} />
       </Card>
       <Card>
         <Section title={t('setup.modes')}>
           <Wrap>{MODES.map(modeChip)}</Wrap>
         </Section>
         {modes.includes('writing') && (
-          <RepsPicker
-            title={t('reps.title')}
-            testID="reps"
-            value={reps}
-            onChange={(next) => change({ reps: next })}
-          />
+          <>
+            <RepsPicker
+              title={t('reps.title')}
+              testID="reps"
+              value={choices.reps ?? profile.defaultReps}
+              onChange={(reps) => change({ reps })}
+            />
+            <SwitchRow
+              icon="seedling"
+              tone="good"
+              title={t('setup.showNewFirst')}
+              testID="show-new-first"
+              value={choices.showsNewFirst}
+              onChange={(showsNewFirst) => change({ showsNewFirst })}
+            />
+            {hasVoice && (
+              <SwitchRow
+                icon="ear-listen"
+                title={t('setup.dictation')}
+                detail={t('setup.dictationHint')}
+                testID="dictation"
+                value={choices.dictation}
+                onChange={(dictation) => change({ dictation })}
+              />
+            )}
+          </>
         )}
       </Card>
       <Card>
+        <LevelChips {...filterProps} />
         <CategoryChips {...filterProps} categories={pool.categories} />
         <SwitchRow
           icon="circle-check"

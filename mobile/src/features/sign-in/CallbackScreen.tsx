@@ -1,7 +1,7 @@
 import { useEffect, type ReactElement } from 'react'
 import { Waiting } from '@/components/Placeholder'
 import { useTranslator } from '@/i18n'
-import { handBackAnswer } from '@/stores/accountActions'
+import { handBackAnswer } from '@/stores/account/accountActions'
 import { goBack } from '@/widgets/leave'
 
 /** Where Google and Apple send the learner back to. */

@@ -13,8 +13,8 @@ import {
   signInWithCode,
   signInWithProvider,
   type Failure,
-} from '@/stores/accountActions'
-import { useProfile } from '@/stores/profileStore'
+} from '@/stores/account/accountActions'
+import { useProfile, useStores } from '@/stores/useStores'
 import { goBack } from '@/widgets/leave'
 import { useRequest } from '@/widgets/useRequest'
 import { SignInStep } from './SignInStep'
@@ -23,6 +23,7 @@ const WORTH_RETRYING: readonly Failure[] = ['timeout', 'unreachable', 'server_er
 
 export function SignInScreen(): ReactElement {
   const { t, lang } = useTranslator()
+  const stores = useStores()
   const signedIn = Boolean(useProfile()?.userId)
   const { busy, failure, run, retry, clear } = useRequest()
   const [address, setAddress] = useState<{ email: string; codeSent: boolean }>()
@@ -38,7 +39,7 @@ export function SignInScreen(): ReactElement {
   async function verify(email: string, typed: string): Promise<void> {
     const code = cleanCode(typed)
     if (code === null) throw new ApiError('invalid_code')
-    await signInWithCode(email, code)
+    await signInWithCode(stores, email, code)
   }
 
   function editAddress(email: string): void {
@@ -102,7 +103,7 @@ export function SignInScreen(): ReactElement {
               {...secondary}
               label={t(`signIn.${provider}`)}
               testID={`sign-in-${provider}`}
-              onPress={() => run(() => signInWithProvider(provider))}
+              onPress={() => run(() => signInWithProvider(stores, provider))}
             />
           ))}
         </Card>

@@ -1,22 +1,32 @@
-import type { ReactElement } from 'react'
+import { stageOf } from '@vocab/core/review'
+import { useMemo, type ReactElement } from 'react'
 import { Banner } from '@/components/Banner'
 import { Card, Section, Wrap } from '@/components/Card'
 import { Page } from '@/components/Page'
 import { Box } from '@/components/primitives'
 import { Stat } from '@/components/Stat'
 import { useTranslator } from '@/i18n'
-import { setMark, useMarkedWords } from '@/stores/marksStore'
-import { useStreak } from '@/stores/progressStore'
-import { pairInWords } from '@/widgets/PairPicker'
+import { setKnown, useMarkedWords } from '@/stores/marks'
+import { useStreak } from '@/stores/progress'
+import { useStanding } from '@/stores/review'
+import { useStores } from '@/stores/useStores'
+import { pairInWords } from '@/widgets/pairInWords'
 import { withPool, type PoolProps } from '@/widgets/withPool'
 import { WordList } from '@/widgets/WordList'
 import { ActivityChart } from './ActivityChart'
+import { ReviewChart } from './ReviewChart'
 
 function Statistics({ pool, profile }: PoolProps): ReactElement {
   const translator = useTranslator()
   const { t, number } = translator
   const { current, best } = useStreak()
   const known = useMarkedWords(pool, 'known')
+  const stores = useStores()
+  const standing = useStanding(pool)
+  const stages = useMemo(
+    () => standing.pool.words.filter(({ id }) => !standing.marks[id]?.known).map(({ id }) => stageOf(standing.memories[id])),
+    [standing],
+  )
 
   return (
     <Page fixed inTabs testID="statistics">
@@ -26,7 +36,7 @@ function Statistics({ pool, profile }: PoolProps): ReactElement {
         removal={{
           label: t('statistics.unmark'),
           testID: 'unmark-known',
-          remove: (word) => setMark(word, { known: false }),
+          remove: (word) => setKnown(stores, [word.id], false),
         }}
         ListHeaderComponent={
           <Box className="gap-4 p-4 pb-2">
@@ -52,8 +62,17 @@ function Statistics({ pool, profile }: PoolProps): ReactElement {
                   value={number(known.length)}
                   label={t('statistics.known')}
                 />
+                {(['learned', 'learning'] as const).map((stage) => (
+                  <Stat
+                    key={stage}
+                    testID={`${stage}-count`}
+                    value={number(stages.filter((other) => other === stage).length)}
+                    label={t(`stage.${stage}`)}
+                  />
+                ))}
               </Wrap>
             </Card>
+            <ReviewChart standing={standing} />
             <ActivityChart />
             <Section
               title={t('statistics.known')}

@@ -1,77 +1,51 @@
-import { isUnlocked, summarize, type Word } from '@vocab/core'
+import { isUnlocked, summarize, type Session, type Word } from '@vocab/core'
+import type { Pool } from '@vocab/words'
 import { Redirect } from 'expo-router'
 import { useMemo, type ReactElement } from 'react'
-import { Banner } from '@/components/Banner'
 import { Button } from '@/components/Button'
-import { Card, Section, Wrap } from '@/components/Card'
+import { Section, Wrap } from '@/components/Card'
 import { List } from '@/components/List'
-import { Notice } from '@/components/Notice'
 import { Page } from '@/components/Page'
 import { Box } from '@/components/primitives'
-import { Stat } from '@/components/Stat'
 import { useTranslator } from '@/i18n'
-import { usePremium } from '@/stores/premiumStore'
-import { useStreak } from '@/stores/progressStore'
-import { beginSession } from '@/stores/sessionActions'
-import { useSession } from '@/stores/sessionStore'
+import { useStanding } from '@/stores/review'
+import { beginSession } from '@/stores/sessions'
+import { usePractice, useStores } from '@/stores/useStores'
 import { goHome, openPaywall } from '@/widgets/leave'
 import { UndoBar } from '@/widgets/UndoBar'
-import { withPool, type PoolProps } from '@/widgets/withPool'
-import { MissedWord } from './MissedWord'
+import { withPool } from '@/widgets/withPool'
+import { SummaryOverview } from './SummaryOverview'
+import { SummaryWord, type SummaryList } from './SummaryWord'
 
-const COUNTS = [
-  ['correct', 'primary-ink'],
-  ['wrong', 'danger-ink'],
-  ['revealed', 'select-ink'],
-  ['skipped', 'ink'],
-  ['known', 'primary-ink'],
-  ['lenient', 'amber-ink'],
-] as const
+/** A list's heading, or one of its words. */
+interface Line {
+  list: SummaryList
+  word?: Word
+}
 
-function Summary({ pool, profile }: PoolProps): ReactElement {
-  const { t, number } = useTranslator()
-  const session = useSession((view) => view.session)
-  const streak = useStreak().current
-  const premium = usePremium()
-  const summary = useMemo(() => session && summarize(session), [session])
-  if (!session || !summary) return <Redirect href="/" />
-  // Repeat missed and Undo both get to Practice this way.
-  if (session.status !== 'completed') return <Redirect href="/practice" />
+function Summary({ pool, session }: { pool: Pool; session: Session }): ReactElement {
+  const { t } = useTranslator()
+  const stores = useStores()
+  const standing = useStanding(pool)
+  const summary = useMemo(() => summarize(session), [session])
+  const lines = useMemo(() => {
+    const lists = { missed: summary.missedIds, forgiven: summary.forgivenIds, new: summary.newIds }
+    return (Object.keys(lists) as SummaryList[]).flatMap((list): Line[] => {
+      const words = lists[list].flatMap((id) => pool.byId.get(id) ?? [])
+      return words.length === 0 ? [] : [{ list }, ...words.map((word) => ({ list, word }))]
+    })
+  }, [summary, pool])
 
-  const missed = summary.missedIds.flatMap((id): Word | [] => pool.byId.get(id) ?? [])
+  const toRepeat = summary.missedIds
+    .filter((id) => session.includesKnown || !standing.marks[id]?.known)
+    .flatMap((id) => pool.byId.get(id) ?? [])
+
   function repeatMissed(): unknown {
-    const wordIds = missed.filter((word) => isUnlocked(word, premium)).map(({ id }) => id)
-    if (!session || wordIds.length === 0) return openPaywall()
-    return beginSession(profile, { wordIds, modes: session.modes, reps: session.reps })
+    const words = toRepeat.filter((word) => isUnlocked(word, standing.premium))
+    if (words.length === 0) return openPaywall()
+    const { modes, reps, dictation, includesKnown: includeKnown } = session
+    return beginSession(stores, words, { choices: { modes, reps, dictation, includeKnown } })
   }
-
-  const overview = (
-    <Box className="gap-4 p-4 pb-2">
-      <Banner
-        icon="trophy"
-        title={t('summary.title')}
-        subtitle={t('home.streak', { count: streak })}
-      />
-      <Card>
-        <Wrap>
-          {COUNTS.map(([name, color]) => (
-            <Stat
-              key={name}
-              testID={`summary-${name}`}
-              value={number(summary.counts[name])}
-              label={t(`summary.${name}`)}
-              color={summary.counts[name] > 0 ? color : 'ink-soft'}
-            />
-          ))}
-        </Wrap>
-      </Card>
-      {missed.length > 0 ? (
-        <Section title={t('summary.missed')} />
-      ) : (
-        <Notice tone="good" message={t('summary.noneMissed')} />
-      )}
-    </Box>
-  )
 
   return (
     <Page
@@ -83,31 +57,41 @@ function Summary({ pool, profile }: PoolProps): ReactElement {
           <Wrap>
             <Button
               className="grow"
-              tone={missed.length > 0 ? 'plain' : 'primary'}
+              tone={toRepeat.length > 0 ? 'plain' : 'primary'}
               label={t('common.backHome')}
               testID="back-home"
               onPress={goHome}
             />
-            {missed.length > 0 && (
-              <Button
-                className="grow"
-                label={t('summary.repeatMissed')}
-                testID="repeat-missed"
-                onPress={repeatMissed}
-              />
+            {toRepeat.length > 0 && (
+              <Button className="grow" label={t('summary.repeatMissed')} testID="repeat-missed" onPress={repeatMissed} />
             )}
           </Wrap>
         </>
       }
     >
       <List
-        data={missed}
+        data={lines}
         tabIndex={0}
-        ListHeaderComponent={overview}
-        renderItem={({ item }) => <MissedWord word={item} session={session} />}
+        ListHeaderComponent={<SummaryOverview summary={summary} standing={standing} />}
+        getItemType={({ word }) => (word ? 'word' : 'heading')}
+        renderItem={({ item: { list, word } }) =>
+          word ? (
+            <SummaryWord list={list} word={word} session={session} />
+          ) : (
+            <Box className="px-4 py-2">
+              <Section title={t(`summary.list.${list}`)} />
+            </Box>
+          )
+        }
       />
     </Page>
   )
 }
 
-export const SummaryScreen = withPool(Summary)
+export const SummaryScreen = withPool(function LastSession({ pool }) {
+  const session = usePractice((state) => state.session)
+  if (!session) return <Redirect href="/" />
+  // Repeat missed and Undo both get to Practice this way.
+  if (session.status !== 'completed') return <Redirect href="/practice" />
+  return <Summary pool={pool} session={session} />
+})

@@ -1,28 +1,37 @@
 import { isUnlocked, type Word } from '@vocab/core'
 import type { Pool } from '@vocab/words'
 import { Redirect, useLocalSearchParams } from 'expo-router'
-import type { ReactElement } from 'react'
+import { useEffect, type ReactElement } from 'react'
 import { Card, Wrap } from '@/components/Card'
+import { Icon } from '@/components/Icon'
 import { Label } from '@/components/Label'
 import { Page } from '@/components/Page'
 import { Box } from '@/components/primitives'
 import { Row, SwitchRow } from '@/components/Row'
 import { Tag } from '@/components/Tag'
-import { useTranslator } from '@/i18n'
-import { setMark, useMark } from '@/stores/marksStore'
-import { usePremium } from '@/stores/premiumStore'
+import { Touch } from '@/components/Touch'
+import { useTranslator, WRITINGS } from '@/i18n'
+import { usePremium } from '@/stores/account/premium'
+import { setFavorite, setKnown, useMark } from '@/stores/marks'
+import { speakWord, stopSpeaking, useHasVoice, useVoiceWatch } from '@/stores/speech'
+import { useStores } from '@/stores/useStores'
 import { BackHeader } from '@/widgets/BackHeader'
 import { DeadEnd } from '@/widgets/DeadEnd'
 import { openPaywall } from '@/widgets/leave'
 import { PremiumTag } from '@/widgets/PremiumTag'
 import { withPool } from '@/widgets/withPool'
-import { WordAnswer, WordExample } from '@/widgets/WordAnswer'
+import { WordAnswer } from '@/widgets/WordAnswer'
 import { WordTags } from '@/widgets/WordRow'
+import { WordStanding } from './WordStanding'
 
 function WordDetail({ word, pool }: { word: Word; pool: Pool }): ReactElement {
   const { t } = useTranslator()
   const premium = usePremium()
   const { known = false, favorite = false } = useMark(word) ?? {}
+  const stores = useStores()
+  const hasVoice = useHasVoice(word.lang)
+  useVoiceWatch()
+  useEffect(() => () => stopSpeaking(stores), [stores])
   if (!isUnlocked(word, premium)) return <Redirect href="/paywall" />
 
   const hasFavorites = isUnlocked('favorites', premium)
@@ -33,6 +42,11 @@ function WordDetail({ word, pool }: { word: Word; pool: Pool }): ReactElement {
     badge: <PremiumTag locked={!hasFavorites} />,
     testID: 'toggle-favorite',
   } as const
+  const example = (
+    <Label writing={WRITINGS[word.lang]} testID="shown-example" className="text-center">
+      {word.example}
+    </Label>
+  )
   return (
     <Page testID="word-detail" header={<BackHeader title={t('word.title')} />}>
       <Card className="items-center">
@@ -40,12 +54,23 @@ function WordDetail({ word, pool }: { word: Word; pool: Pool }): ReactElement {
           <WordTags level={word.level} examName={pool.examNames[word.source]} />
           <Tag label={t(`pos.${word.pos}`)} />
         </Wrap>
-        <Box className="max-w-full items-center">
-          <WordAnswer word={word} color="ink" />
-          <WordExample word={word} />
+        <Box className="max-w-full items-center gap-2">
+          <WordAnswer word={word} color="ink" withGrammar onSay={hasVoice ? () => speakWord(stores, word) : undefined} />
+          {hasVoice ? (
+            <Touch
+              testID="say-example"
+              onPress={() => speakWord(stores, word, 'example')}
+              className="min-h-11 max-w-full flex-row items-center gap-2 active:opacity-60"
+            >
+              {example}
+              <Icon name="volume-high" color="select-ink" size={14} />
+            </Touch>
+          ) : (
+            example
+          )}
         </Box>
         <Box className="items-center self-stretch border-t-2 border-line pt-3">
-          <Label kind="heading" testID="translation" className="text-center">
+          <Label kind="heading" testID="translation" fits={word.prompt} className="text-center">
             {word.prompt}
           </Label>
           <Label color="ink-soft" className="text-center">
@@ -53,6 +78,7 @@ function WordDetail({ word, pool }: { word: Word; pool: Pool }): ReactElement {
           </Label>
         </Box>
       </Card>
+      <WordStanding word={word} isKnown={known} />
       <Card>
         <SwitchRow
           icon="circle-check"
@@ -61,13 +87,13 @@ function WordDetail({ word, pool }: { word: Word; pool: Pool }): ReactElement {
           detail={t('word.knownHint')}
           testID="toggle-known"
           value={known}
-          onChange={(value) => setMark(word, { known: value })}
+          onChange={(value) => setKnown(stores, [word.id], value)}
         />
         {hasFavorites ? (
           <SwitchRow
             {...favoriteRow}
             value={favorite}
-            onChange={(value) => setMark(word, { favorite: value })}
+            onChange={(value) => setFavorite(stores, word, value)}
           />
         ) : (
           <Row {...favoriteRow} onPress={openPaywall} />

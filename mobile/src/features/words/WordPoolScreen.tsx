@@ -3,12 +3,14 @@ import {
   isTooLong,
   matchesFilter,
   MAX_ANSWER_LENGTH,
+  MAX_FIELD_LENGTH,
+  NO_FILTER,
   type Word,
-  type WordFilter,
 } from '@vocab/core'
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react'
 import { Button } from '@/components/Button'
 import { Label } from '@/components/Label'
+import { Notice } from '@/components/Notice'
 import { Page } from '@/components/Page'
 import { Placeholder } from '@/components/Placeholder'
 import { Box } from '@/components/primitives'
@@ -16,11 +18,12 @@ import { Sheet } from '@/components/Sheet'
 import { TextField } from '@/components/TextField'
 import { useTranslator } from '@/i18n'
 import { CategoryChips, LevelChips } from '@/widgets/FilterChips'
+import { UndoBar } from '@/widgets/UndoBar'
 import { withPool, type PoolProps } from '@/widgets/withPool'
 import { WordList } from '@/widgets/WordList'
+import { SelectionBar } from './SelectionBar'
+import { useKnownSelection } from './useKnownSelection'
 import { useSearch } from './useSearch'
-
-const NO_FILTER: WordFilter = { levels: [], categoryIds: [] }
 
 function WordPool({ pool }: PoolProps): ReactElement {
   const { t } = useTranslator()
@@ -30,13 +33,18 @@ function WordPool({ pool }: PoolProps): ReactElement {
   const [filtering, setFiltering] = useState(false)
   const isFiltered = filter.levels.length + filter.categoryIds.length > 0
   const found = useSearch(pool, query)
-  const words = useMemo(
+  const fitting = useMemo(
     () => (isFiltered ? found.filter((word) => matchesFilter(word, filter)) : found),
     [found, filter, isFiltered],
   )
+  const choosing = useKnownSelection(pool, fitting)
+  const { words, selection } = choosing
+  const [wasRefused, setRefused] = useState(false)
+  const limit = useMemo(() => ({ length: MAX_FIELD_LENGTH, onRefused: () => setRefused(true) }), [])
+  const search = useCallback((text: string) => (setRefused(false), setQuery(text)), [])
   useEffect(() => {
     if (list.current?.getAbsoluteLastScrollOffset()) list.current.scrollToTop()
-  }, [words])
+  }, [fitting])
   const openFilters = useCallback(() => setFiltering(true), [])
 
   const count = t('common.words', { count: words.length })
@@ -69,7 +77,8 @@ function WordPool({ pool }: PoolProps): ReactElement {
             testID="search"
             inputMode="search"
             className="flex-1"
-            onChangeText={setQuery}
+            limit={limit}
+            onChangeText={search}
           />
           <Button
             square
@@ -79,12 +88,22 @@ function WordPool({ pool }: PoolProps): ReactElement {
             testID="open-filters"
             onPress={openFilters}
           />
+          <Button
+            square
+            tone={selection ? 'select' : 'plain'}
+            icon="check-double"
+            label={t('words.select')}
+            testID="select-known"
+            onPress={choosing.toggleChoosing}
+          />
         </Box>
+        {wasRefused && <Notice tone="amber" testID="too-long" message={t('words.tooLong', { limit: MAX_ANSWER_LENGTH })} />}
       </Box>
       <WordList
         ref={list}
         words={words}
         pool={pool}
+        selection={selection}
         ListEmptyComponent={
           <Placeholder
             icon="magnifying-glass"
@@ -100,6 +119,7 @@ function WordPool({ pool }: PoolProps): ReactElement {
           </Placeholder>
         }
       />
+      {selection ? <SelectionBar {...choosing} /> : <Box className="px-4"><UndoBar knownOnly /></Box>}
       {filtering && (
         <Sheet
           title={t('words.filters')}

@@ -18,6 +18,11 @@ export const integer =
   (value): value is number =>
     Number.isInteger(value) && (value as number) >= min && (value as number) <= max
 
+export const numberWithin =
+  (min: number, max: number): Check<number> =>
+  (value): value is number =>
+    typeof value === 'number' && value >= min && value <= max
+
 export const oneOf =
   <const T>(allowed: readonly T[]): Check<T> =>
   (value): value is T =>

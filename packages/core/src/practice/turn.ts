@@ -57,6 +57,8 @@ export interface Turn {
   advancesAfterMs: number | null
   /** Changes whenever the word should be spoken anew. Null is silence. */
   speechCue: string | null
+  /** Whether it is dictation or a hint, which is spoken even under a screen reader. */
+  isSpeechAskedFor: boolean
 }
 
 export interface TurnContext {
@@ -104,6 +106,7 @@ function finishedTurn({ finished }: PracticeState, session: Session, shared: Sha
     chosenId,
     advancesAfterMs: isWrongChoice ? null : hasMoreToRead ? READ_MS : GLANCE_MS,
     speechCue: answeredBy === 'typing' ? `${word.id} finished` : null,
+    isSpeechAskedFor: false,
   }
 }
 
@@ -123,14 +126,15 @@ function openTurn(state: PracticeState, session: Session, shared: Shared, canHea
   }
 
   const isSpoken = isTyped && (showsWord || gives !== 'prompt' || hintLetters !== null)
-  const shownFor = help?.kind === 'correction' ? help.typed : help?.kind
+  const occasion = help?.kind === 'correction' ? help.typed : (help?.kind ?? kind)
   return {
     ...shared,
     isFinished: false,
     progress: { done: index, position: index + Number(counts), total: session.wordIds.length },
     counter: isTyped && counts ? { done: repDone, reps } : null,
     showsPrompt: showsWord || gives !== 'sound',
-    showsWord,
+    // A form that textbooks also cite is right, and the headword is shown for it.
+    showsWord: showsWord || attempt?.grade.reason === 'cited_form',
     showsExample: isTyped ? gives === 'word' && !help : showsWord,
     letters: isFaded
       ? fadedLetters(word, reps - repDone)
@@ -144,7 +148,8 @@ function openTurn(state: PracticeState, session: Session, shared: Shared, canHea
     awaitsJudgement: help?.kind === 'flipped',
     chosenId: null,
     advancesAfterMs: null,
-    speechCue: isSpoken ? [word.id, kind, repDone, shownFor].join(' ') : null,
+    speechCue: isSpoken ? [word.id, repDone, occasion].join(' ') : null,
+    isSpeechAskedFor: !showsWord && (gives === 'sound' || hintLetters !== null),
   }
 }
 

@@ -1,9 +1,12 @@
 import type { Grade } from '../grading/verdict'
 import { rulesOf } from '../session/modes'
 import { askedWordId, isOpen, turnKindOf } from '../session/session'
-import { isTooLong, MAX_FIELD_LENGTH } from '../text'
+import { isTooLong } from '../text'
 import { stepOnWord } from './onWord'
 import type { Grader, PracticeContext, PracticeState, PracticeStep } from './state'
+
+/** Text this long can only be a paste gone wrong, and laying it out would freeze the screen. */
+export const MAX_FIELD_LENGTH = 2000
 
 const isAccepted = ({ verdict }: Grade): boolean => verdict === 'exact' || verdict === 'lenient'
 

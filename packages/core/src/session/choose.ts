@@ -1,10 +1,24 @@
 import { isUnlocked } from '../access'
-import { promptKey, type Level, type Word, type WordMark } from '../word'
+import { promptKey, type Category, type Level, type Word, type WordMark } from '../word'
 
 export interface WordFilter {
   levels: readonly Level[]
   categoryIds: readonly string[]
 }
+
+export const NO_FILTER: WordFilter = { levels: [], categoryIds: [] }
+
+/** A remembered filter may belong to another language, or to a Premium that has ended. */
+export const openPartOf = (
+  { levels, categoryIds }: WordFilter,
+  categories: readonly Category[],
+  premium: boolean,
+): WordFilter => ({
+  levels: levels.filter((level) => isUnlocked(level, premium)),
+  categoryIds: categories
+    .filter((category) => categoryIds.includes(category.id) && isUnlocked(category, premium))
+    .map(({ id }) => id),
+})
 
 /** OR within each group and AND between them. An empty group does not filter. */
 export const matchesFilter = (word: Word, { levels, categoryIds }: WordFilter): boolean =>

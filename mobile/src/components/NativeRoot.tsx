@@ -1,1 +1,0 @@
-export { KeyboardProvider as NativeRoot } from 'react-native-keyboard-controller'

@@ -1,0 +1,18 @@
+import type { BackupFiles } from './backupFiles'
+
+const DOWNLOAD_STARTS_WITHIN_MS = 60_000
+
+export const backupFiles: BackupFiles = {
+  async save(name, text) {
+    const href = URL.createObjectURL(new Blob([text], { type: 'application/json' }))
+    Object.assign(document.createElement('a'), { href, download: name }).click()
+    setTimeout(() => URL.revokeObjectURL(href), DOWNLOAD_STARTS_WITHIN_MS)
+    return true
+  },
+  pick: () =>
+    new Promise((resolve) => {
+      const input = Object.assign(document.createElement('input'), { type: 'file' })
+      input.onchange = input.oncancel = () => resolve(input.files?.[0] ?? null)
+      input.click()
+    }),
+}

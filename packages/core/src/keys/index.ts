@@ -1,0 +1,2 @@
+export { BACKSPACE, CHECK, keysFor, nextKey, pressKey, type FieldText } from './editing'
+export { LAYOUTS, type LetterKey } from './layouts'
