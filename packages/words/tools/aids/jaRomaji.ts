@@ -22,11 +22,12 @@ const CONTENT = '[\\p{sc=Han}ァ-ヺー]'
 const HELPER = '(?:ある|いい|ない|なる|する|できる|できた|いる)$'
 /** A particle between two words, or before a verb or adjective that is written in kana. */
 const PARTICLE = new RegExp(
-  `(を)|(?<=${CONTENT}|[きしちみりい])([がのにへは])(?=${CONTENT}|${HELPER})|^([がのにと])(?=${CONTENT})`,
+  `(を)|(?<=${CONTENT}|[きしちみりいえさ])([がのにへは])(?=${CONTENT}|${HELPER})|^([がのにと])(?=${CONTENT})`,
   'gu',
 )
 const LAST_WORD = /(?<=[^ ]{2})(する)$|(?<=[てで])(いる|くる|いく|みる)$/u
-const LAST_PARTICLE = new RegExp(`(?<=${CONTENT}|なた|たち|ら)([のにでへも])$`, 'u')
+const SURU_STATE = new RegExp(`(?<=${CONTENT}{2})(した|して|されて)(?= |$)`, 'u')
+const LAST_PARTICLE = new RegExp(`(?<=${CONTENT}|なた|たち|ら)([のにでへもは])$`, 'u')
 
 const toHiragana = (text: string): string =>
   text.replace(/[ァ-ヴ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - 0x60))
@@ -58,7 +59,10 @@ export const joinSounds = (sounds: string): string =>
 
 function wordsOf(term: string, pos: PartOfSpeech): string[] {
   const spaced = term.replace(PARTICLE, ' $1$2$3 ')
-  const last = pos === 'verb' || pos === 'adjective' ? spaced.replace(LAST_WORD, ' $1$2') : spaced
+  const last =
+    pos === 'verb' || pos === 'adjective'
+      ? spaced.replace(LAST_WORD, ' $1$2').replace(SURU_STATE, ' $1')
+      : spaced
   const parted = pos === 'verb' || pos === 'noun' ? last : last.replace(LAST_PARTICLE, ' $1')
   return parted.split(' ').filter((word) => word !== '')
 }
@@ -78,7 +82,7 @@ export function romanizeJapanese(term: string, reading: string, pos: PartOfSpeec
   const pattern = words.flat().map((piece) => (KANA_RUN.test(piece) ? `(${piece})` : '(.+?)'))
   const read = new RegExp(`^${pattern.join('')}$`).exec(toHiragana(reading))?.slice(1)
   if (!read) return joinSounds(spellOut(reading))
-  const isParticle = words.length > 1 || pos === 'particle'
+  const isParticle = words.length > 1 || pos === 'particle' || pos === 'preposition'
   return words
     .map((pieces) => {
       const sounds = read.splice(0, pieces.length).map(spellOut).join('')

@@ -5,7 +5,7 @@ import { conjugate, withEndings } from './jaVerbs'
  * The values of `class`:
  *   godan     a verb that only looks like an ichidan, する or 来る verb: 帰る, こする, めくる
  *   from:う   the last kana of the verb behind a state, where it is not the usual one: 酔った
- *   i, na, no how the word joins a noun, where its ending or its part of speech misleads
+ *   na, no    how the word joins a noun, where its ending or its part of speech misleads
  *   fixed     takes no ending
  *   suru      a noun that is also a する verb
  *   o, go     takes this honorific
@@ -67,11 +67,12 @@ function predicate(term: string, classes: readonly string[]): WordForms {
   const other = stateForms(term, classes) ?? conjugate(term, classes.includes('godan'))
   if (other.length === 0) return nominalAdjective(term, classes)
   const noun = classes.includes('godan') ? undefined : /^(.{2,}?)を?する$/.exec(term)?.[1]
-  const cited = noun === undefined ? [] : withEndings(noun, ['', 'する', 'をする'])
-  return { cited: /[にくがと]$/.test(noun ?? '') && !classes.includes('suru') ? [] : cited, other }
+  // Before する, a particle shows that no verbal noun stands there: 無駄にする, めまいがする.
+  const isVerbalNoun = noun !== undefined && !/[にが]$/.test(noun)
+  return { cited: isVerbalNoun ? withEndings(noun, ['', 'する', 'をする']) : [], other }
 }
 
-function noun(term: string, classes: readonly string[]): WordForms {
+function nounForms(term: string, classes: readonly string[]): WordForms {
   const isVerbal = classes.includes('suru')
   return {
     cited: isVerbal ? withEndings(term, ['する', 'をする']) : [],
@@ -85,16 +86,15 @@ function noun(term: string, classes: readonly string[]): WordForms {
 
 function endingsOf({ term, pos }: Inflectable, classes: readonly string[]): WordForms {
   if (classes.includes('fixed')) return { cited: [], other: [] }
-  if (['i', 'na', 'no'].some((name) => classes.includes(name))) return predicate(term, classes)
   if (pos === 'verb' || pos === 'adjective') return predicate(term, classes)
-  if (pos === 'noun' || pos === 'pronoun') return noun(term, classes)
+  if (pos === 'noun' || pos === 'pronoun') return nounForms(term, classes)
   return { cited: [], other: [] }
 }
 
 export function inflectJapanese(word: Inflectable): WordForms {
   const classes = word.traits.class ?? []
   const { cited, other } = endingsOf(word, classes)
-  const honorific = classes.flatMap((name) => (HONORIFICS[name] ?? []) as string | string[])
+  const honorific = classes.flatMap((name) => HONORIFICS[name] ?? [])
   const isNew = (form: string): boolean => form !== word.term
   return {
     cited: [

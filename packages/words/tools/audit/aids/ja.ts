@@ -3,13 +3,8 @@ import { execFileSync } from 'node:child_process'
 import { japaneseAids, politeFormOf } from '../../aids/ja'
 import { joinSounds, spellOut } from '../../aids/jaRomaji'
 import { readConcepts, synonymsOf, type Cell } from '../../source'
+import type { AidAgreement } from '../aidAudits'
 import { readEdict } from '../spelling'
-
-interface Agreement {
-  name: string
-  checked: number
-  misses: string[]
-}
 
 interface Morpheme {
   /** The dictionary's kana, and how they are said: トウキョウ and トーキョー. */
@@ -50,12 +45,12 @@ const romanizeSaid = (morphemes: Morpheme[]): string =>
 const comparable = (romanized: string): string =>
   romanized.toLowerCase().replace(/[ '-]/g, '').replaceAll('ī', 'ii').replaceAll('ē', 'ei')
 
-function agreement(name: string, results: [agrees: boolean, note: string][]): Agreement {
+function agreement(name: string, results: [agrees: boolean, note: string][]): AidAgreement {
   const misses = results.filter(([agrees]) => !agrees).map(([, note]) => note)
   return { name, checked: results.length, misses }
 }
 
-export function auditJapaneseAids(cells: Cell[]): Agreement[] {
+export function auditJapaneseAids(cells: Cell[]): AidAgreement[] {
   const posOf = new Map(readConcepts().map(({ id, pos }) => [id, pos]))
   const analyses = analyze(cells.map(({ term }) => term))
   const words = cells.map((cell, at) => ({

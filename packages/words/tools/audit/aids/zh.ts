@@ -2,14 +2,9 @@
 // term (simplified), pinyin (tone marks, by syllable) and measure (measure words, split by `;`).
 import { groupBy, readTable } from '../../reference'
 import { synonymsOf, type Cell } from '../../source'
+import type { AidAgreement } from '../aidAudits'
 
-interface Agreement {
-  name: string
-  checked: number
-  misses: string[]
-}
-
-export function auditChineseAids(cells: Cell[], referenceDir: string): Agreement[] {
+export function auditChineseAids(cells: Cell[], referenceDir: string): AidAgreement[] {
   const entries = groupBy(readTable(referenceDir, 'aids/zh-cedict.tsv'), ([term]) => [term])
   const columnOf = (term: string, column: number): string[] =>
     (entries.get(term) ?? []).flatMap((entry) => entry[column]?.split(';') ?? []).filter(Boolean)
