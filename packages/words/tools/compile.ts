@@ -2,8 +2,9 @@ import { packFields, TOPICS, type Category, type LangCode } from '@vocab/core'
 import type { Bundle, BundleRow } from '../src/bundle'
 import { AIDS } from './aids'
 import { articlesOf } from './articles'
-import { EXAMS } from './exams'
+import { EXAMS, startLevelOf } from './exams'
 import { packInflection } from './inflectionField'
+import { learnKanjiCuts } from './kanjiCuts'
 import { place, type Placement } from './placement'
 import {
   readBands,
@@ -16,7 +17,13 @@ import {
   type Concept,
 } from './source'
 
-function rowOf(lang: LangCode, concept: Concept, cell: Cell, placement: Placement): BundleRow {
+function rowOf(
+  lang: LangCode,
+  concept: Concept,
+  cell: Cell,
+  placement: Placement,
+  kanjiCuts: string[],
+): BundleRow {
   const { level, source, categoryIds } = placement
   const { alt = [], read = [] } = cell.fields
   const synonyms = synonymsOf(cell).map(({ term }) => term)
@@ -33,7 +40,7 @@ function rowOf(lang: LangCode, concept: Concept, cell: Cell, placement: Placemen
     alt.join('|'),
     synonyms.join('|'),
     read.join('|'),
-    packInflection(cell),
+    source === '' ? '' : packInflection(cell, kanjiCuts),
     aids.romanized ?? '',
     aids.marked === cell.term ? '' : (aids.marked ?? ''),
     packFields(aids.grammar ?? []),
@@ -45,10 +52,12 @@ function rowOf(lang: LangCode, concept: Concept, cell: Cell, placement: Placemen
 export function compile(lang: LangCode, concepts: Concept[] = readConcepts()): Bundle {
   const cells = readCells(lang)
   const bandsById = readBands(lang)
+  const kanjiCutsOf = lang === 'ja' ? learnKanjiCuts([...cells.values()]) : () => []
   const rows = concepts.flatMap((concept) => {
     const cell = cells.get(concept.id)
     if (!cell) return []
-    return [rowOf(lang, concept, cell, place(lang, concept, cell, bandsById.get(cell.id) ?? []))]
+    const placement = place(lang, concept, cell, bandsById.get(cell.id) ?? [])
+    return [rowOf(lang, concept, cell, placement, kanjiCutsOf(cell))]
   })
   const routes = EXAMS[lang].flatMap((exam) => exam.routes)
   const coverages = readCoverage(lang)
@@ -62,7 +71,7 @@ export function compile(lang: LangCode, concepts: Concept[] = readConcepts()): B
       }),
     ],
     examNames: Object.fromEntries(EXAMS[lang].map(({ id, name }) => [`exam:${id}`, name])),
-    startLevels: Object.fromEntries(routes.map(({ id, levels }) => [id, levels[0] ?? 'A1'])),
+    startLevels: Object.fromEntries(routes.map((route) => [route.id, startLevelOf(lang, route)])),
     rivals: readRivals(lang),
     rows: rows.sort((a, b) => Number(a[4] > b[4]) - Number(a[4] < b[4])),
   }

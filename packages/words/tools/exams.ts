@@ -156,3 +156,7 @@ export const LEVELS_BY_BAND: Partial<Record<LangCode, Record<string, Level[]>>> 
 /** The level of an ascending list that is nearest to the given one. */
 export const nearestLevel = (level: Level, among: Level[]): Level =>
   among.find((candidate) => candidate >= level) ?? among.at(-1) ?? level
+
+/** The level that a route opens at. A graded list's band may reach below the route's own levels. */
+export const startLevelOf = (lang: LangCode, { levels, bands = [] }: Route): Level =>
+  [...levels, ...bands.flatMap((band) => LEVELS_BY_BAND[lang]?.[band] ?? [])].sort()[0] ?? 'A1'

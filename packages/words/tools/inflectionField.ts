@@ -3,7 +3,7 @@ import { TRAITS } from '@vocab/core/grading'
 import { synonymsOf, type Cell } from './source'
 
 /** The cell's fields that the grader unpacks when an answer is not the headword. */
-export function packInflection(cell: Cell): string {
+export function packInflection(cell: Cell, kanjiCuts: string[] = []): string {
   const synonymReadings = synonymsOf(cell).flatMap(({ term, readings }) =>
     readings.map((reading) => `${term}=${reading}`),
   )
@@ -13,6 +13,7 @@ export function packInflection(cell: Cell): string {
       cell.fields[name] ?? [],
     ]),
     ['synread', synonymReadings],
+    ['cuts', kanjiCuts],
   ]
   return packFields(
     fields.filter(([, list]) => list.length > 0).map(([name, list]) => [name, list.join(';')]),

@@ -48,7 +48,11 @@ function findRival({ typed, word, lexicon }: Attempt, match: Match): string | un
     ],
     word.lang,
   )
-  return rivals.find((rival) => !own.includes(rival))
+  // 障がい is listed for one sense of 障害, and is as right for the others.
+  const isSameWord = ({ term, readings }: LexiconWord): boolean =>
+    word.lang === 'ja' &&
+    (term === word.term || readings.some((kana) => word.readings.includes(kana)))
+  return rivals.find((rival) => !own.includes(rival) && !lexicon.find(rival).some(isSameWord))
 }
 
 function scriptProblem({ typed, word }: Attempt): RetryReason | null {

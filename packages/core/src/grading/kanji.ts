@@ -7,8 +7,6 @@ const LONG_VOWEL_CUT =
   /[おこごそぞとどのほぼぽもよょろうくぐすずつふぶぷゆゅる] う|[えけげせぜてでねへべめれ] い/g
 /** The second mora of a Chinese-derived reading is always one of these. */
 const USUAL_SECOND = /^[ういんっつくちき]$/
-/** Near-best cuts count too: in 子犬 the unusual こ|いぬ is the true one. */
-const TOLERANCE = 0.5
 
 export const hasKanji = (text: string): boolean => KANJI_RUN.test(text)
 
@@ -38,21 +36,38 @@ function oddnessOf(cut: string[][]): number {
   return cut.reduce((sum, piece) => sum + ofPiece(piece), longVowelsCut)
 }
 
-/**
- * The likely readings of each kanji of a run. The pool has readings of whole words only, so the
- * cuts come from the shape of Japanese syllables.
- */
-function likelyCuts(run: string, reading: string): string[][] {
-  const cuts = cutsOf(reading.match(MORA) ?? [], [...run].length)
-  const oddness = cuts.map(oddnessOf)
-  const least = Math.min(...oddness)
-  return cuts
-    .filter((_, at) => (oddness[at] ?? 0) <= least + TOLERANCE)
-    .map((cut) => cut.map((piece) => piece.join('')))
+export interface Cut {
+  /** One for each kanji. */
+  pieces: string[]
+  /** How unlike the usual shape of kanji readings they are. */
+  oddness: number
+}
+
+/** Every way to share a reading out among the kanji of a run. */
+export const possibleCuts = (run: string, reading: string): Cut[] =>
+  cutsOf(reading.match(MORA) ?? [], [...run].length).map((cut) => ({
+    pieces: cut.map((piece) => piece.join('')),
+    oddness: oddnessOf(cut),
+  }))
+
+/** The cut that the word lists, as `子犬=こ.いぬ`, or else those of the most usual shape. */
+function likelyCuts(run: string, reading: string, listed: readonly string[]): string[][] {
+  const own = listed.find((entry) => entry.replace(/\./g, '') === `${run}=${reading}`)
+  if (own !== undefined) return [own.slice(run.length + 1).split('.')]
+  const cuts = possibleCuts(run, reading)
+  const least = Math.min(...cuts.map(({ oddness }) => oddness))
+  return cuts.filter(({ oddness }) => oddness === least).map(({ pieces }) => pieces)
 }
 
 /** Whether prepared text is the spelling with kana in place of any of its kanji: 月よう日. */
-export function matchesWithKana(spelling: string, reading: string, prepared: string): boolean {
+export function matchesWithKana(
+  {
+    spelling,
+    reading,
+    listedCuts,
+  }: { spelling: string; reading: string; listedCuts: readonly string[] },
+  prepared: string,
+): boolean {
   const typed = toHiragana(prepared).replace(/ /g, '')
   if ([...typed].some((letter) => hasKanji(letter) && !spelling.includes(letter))) return false
   const runs = readKanjiRuns(spelling, reading)
@@ -61,7 +76,7 @@ export function matchesWithKana(spelling: string, reading: string, prepared: str
     if (at % 2 === 0) return toHiragana(part).replace(/[^ぁ-ゖーa-z0-9]/g, '')
     const kana = runs[(at - 1) / 2]?.[1] ?? ''
     const kanji = [...toHiragana(part)]
-    const mixes = likelyCuts(part, kana).map((cut) =>
+    const mixes = likelyCuts(part, kana, listedCuts).map((cut) =>
       cut.map((piece, index) => `(?:${kanji[index]}|${piece})`).join(''),
     )
     return `(?:${[kanji.join(''), kana, ...mixes].join('|')})`

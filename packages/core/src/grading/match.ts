@@ -1,6 +1,7 @@
 import type { LangCode } from '../languages'
 import { toHiragana, withoutMarks } from '../text'
 import { separatorsAfter, type Spelling } from '../word'
+import { inflectionFieldsOf, type Inflecting } from './forms/knownForms'
 import { hasKanji, matchesWithKana } from './kanji'
 import { RULES, type LanguageRules } from './languageRules'
 import { matchesPinyin } from './pinyin'
@@ -16,7 +17,7 @@ export interface Match {
   hasArticle: boolean
 }
 
-export type Readable = Spelling & { romanized?: string }
+export type Readable = Inflecting & { romanized?: string }
 
 const withoutGaps = (text: string): string => text.replace(/ /g, '')
 
@@ -77,9 +78,12 @@ function matchJapanese(typed: string, word: Readable, spellings: string[]): Leni
     hasKanji(text.slice(-1) + typed.slice(-1)) ||
     toHiragana(text).endsWith(toHiragana(typed).slice(-1))
   const readings = word.readings.filter(endsAlike)
+  const listedCuts = inflectionFieldsOf(word).cuts ?? []
   const isMixed = spellings
     .filter((spelling) => spelling.length <= typed.length && endsAlike(spelling))
-    .some((spelling) => readings.some((reading) => matchesWithKana(spelling, reading, typed)))
+    .some((spelling) =>
+      readings.some((reading) => matchesWithKana({ spelling, reading, listedCuts }, typed)),
+    )
   return isMixed ? 'kana_for_kanji' : null
 }
 

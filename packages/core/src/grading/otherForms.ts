@@ -62,7 +62,12 @@ export function matchForms(ways: readonly [string, ...string[]], word: LexiconWo
       (_, at) => lang === 'ja' || lang === 'zh' || typed.includes(outlines[kind][at] ?? ''),
     )
     if (term === undefined) return null
-    return firstMatch(ways, { lang, term, accepted, readings: read[kind], articles, synonyms: [] })
+    const forms = { ...word, term, accepted, readings: read[kind], articles, romanized: '' }
+    // Endings are never katakana: テストト is a slip, not テスト with the particle と.
+    const match = firstMatch(ways, forms)
+    const hasKatakanaEnding =
+      match && /[ァ-ヶ]$/.test(ways[0]) && /[ァ-ヶー][ぁ-ゖ]+$/.test(match.form)
+    return hasKatakanaEnding ? null : match
   }
 
   const takesArticles = word.articles.length > 0

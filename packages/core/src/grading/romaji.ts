@@ -102,8 +102,18 @@ const kanaOf = (reading: string): string => toHiragana(reading).replace(/[ 、�
 
 export const hasLatinLetter = (text: string): boolean => /[a-zāīūēōâîûêô]/.test(text)
 
+/** A quick test of the first letter, which rules out most of a pool's readings. */
+function mayStartWith(reading: string, prepared: string): boolean {
+  const start = toHiragana(reading.slice(0, 2))
+  const first = prepared.charAt(0)
+  const spellings = [...(SYLLABLES.get(start) ?? []), ...(SYLLABLES.get(start.charAt(0)) ?? [])]
+  const isPlain = spellings.length > 0 && first <= 'z' && !/^[っはへ]/.test(start)
+  return !isPlain || spellings.some((spelling) => spelling.startsWith(first))
+}
+
 /** Whether prepared text writes the kana in Hepburn or as on a keyboard, with every length right. */
 export function matchesRomaji(reading: string, prepared: string): boolean {
+  if (!mayStartWith(reading, prepared)) return false
   const kana = kanaOf(reading)
   const typed = toHiragana(prepared)
     .replace(/[āīūēōâîûêô]/g, (vowel) => vowel.normalize('NFD').charAt(0) + LONG)

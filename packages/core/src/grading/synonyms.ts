@@ -10,6 +10,8 @@ import type { Retry } from './verdict'
 
 type Ways = readonly [string, ...string[]]
 
+const unspaced = (text: string): string => text.replace(/[ -]/g, '')
+
 /** The listed synonyms as words. One that the pool teaches brings its spellings and grammar along. */
 function synonymsAsWords(word: LexiconWord, lexicon: Lexicon): LexiconWord[] {
   const { lang, pos, articles } = word
@@ -43,6 +45,8 @@ function createWordTest(ways: Ways, wanted: LexiconWord): (other: LexiconWord) =
     const isRead = other.readings.length > 0 || lang === 'ja'
     // Without a reading, a word shares most of its letters with its forms.
     if (!isRead && distance(typed, theirs) >= Math.max(typed.length, theirs.length)) return false
+    // Spacing that would be a fault in the answer need not be one in a word that is not asked for.
+    if (unspaced(ways[0]) === unspaced(prepare(other.term, lang)) && typed !== own) return true
     if (firstMatch(ways, { ...other, articles: RULES[lang].articles })) return true
     if (!isRead && distance(typed, theirs) >= distance(typed, own)) return false
     const forms = matchForms(ways, other)
