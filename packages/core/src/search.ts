@@ -48,8 +48,12 @@ function unkeyedLineOf(word: Word): string {
   return spelledOut === line ? line : line + spelledOut
 }
 
-const soundKey = (text: string, word: Word | undefined): string =>
-  word?.lang === 'ja' ? withShortVowels(asHepburn(searchKey(text))) : searchKey(text)
+function soundKey(text: string, word: Word | undefined): string {
+  const key = searchKey(text)
+  if (word?.lang === 'ja') return withShortVowels(asHepburn(key))
+  // Russian is romanised as it is said, and often searched for as it is spelled: moloko for malakó.
+  return word?.lang === 'ru' ? key.replace(/o/g, 'a').replace(/y?e/g, 'i').replace(/yi/g, 'i') : key
+}
 
 function queryKeys(query: string, word: Word | undefined): string[] {
   const key = searchKey(query)
