@@ -11,7 +11,7 @@ const THIRD_PERSON = /^(succedere|accadere|avvenire|scadere|occorrere|prudere|sc
 /** vengo, viene, venuto. A phrase shows none: its verb is taught on its own. */
 function principalParts(term: string): string[] {
   const { isReflexive, verb, rest } = splitItalianVerb(term)
-  if (rest || !/(re|rsi)$/.test(term)) return []
+  if (!verb || rest || !/(re|rsi)$/.test(term)) return []
   const { present, participle, isIrregular } = conjugateItalian(verb)
   if (!isIrregular) return []
   const [first = '', , third = ''] = present

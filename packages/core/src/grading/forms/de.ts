@@ -2,7 +2,7 @@ import { germanVerbForms } from './deVerbs'
 import type { Inflectable, WordForms } from './inflection'
 
 const ADJECTIVE_ENDINGS = ['e', 'er', 'es', 'en', 'em']
-const UNDECLINED = /(^(super|genug|allein|egal|orange)|[ay]|[^e]i)$/
+const UNDECLINED = /(^(super|genug|allein|egal|orange)|^aus|[ay]|[^e]i| [A-ZÄÖÜ]\S*)$/
 const UNCOMPARED = /^(besser|schlimmer|ganz|eigen|tot|kaputt|kostenlos|verheiratet)$/
 const DETERMINER = /^(jed|welch|dies|jen|solch|manch|all|beid|ein|kein|ander)(er|es|e)$/
 const POSSESSIVE = /^(mein|dein|sein|ihr|Ihr|unser|euer|kein|ein)$/
@@ -94,8 +94,7 @@ function degrees({ term, traits }: Inflectable, stem: string): string[] {
 
 function adjectiveForms(word: Inflectable): WordForms {
   const { term } = word
-  const isPhrase = / (haben|sein|[A-ZÄÖÜ]\S*)$/.test(term)
-  if (isPhrase) return { cited: [], other: germanVerbForms(word) }
+  if (/ (haben|sein)$/.test(term)) return { cited: [], other: germanVerbForms(word) }
   if (UNDECLINED.test(term)) return { cited: [], other: [] }
   const stems = adjectiveStems(term)
   const declined = stems.flatMap(decline)

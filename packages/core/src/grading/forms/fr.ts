@@ -1,9 +1,17 @@
-import { inflectAgreeing, replaceEnding } from './agreement'
+import { inflectAgreeing, replaceEnding, withLastWordJoined } from './agreement'
 import { frenchVerbForms } from './frVerbs'
 import type { Inflectable, WordForms } from './inflection'
 
 const PREPOSITION = /^(de|du|des|à|au|aux|en|sans|sur|sous|pour|par|dans|contre|et)$|^d'/
 const ADVERB = /^(peu|non|tout|très|bien|mal|beaucoup|trop|plus|moins)$/
+
+/** Elided, or joined with an article. */
+const JOINED = new Map([
+  ['de', "d' du des"],
+  ['à', 'au aux'],
+  ["jusqu'à", "jusqu'au jusqu'aux jusqu'en"],
+  ['que', "qu'"],
+])
 
 const PLURALS: [RegExp, string][] = [
   [/([sxz])$/, '$1'],
@@ -52,10 +60,12 @@ export function frenchFeminines({ term, pos, traits }: Inflectable): string[] {
 
 export function inflectFrench(word: Inflectable): WordForms {
   const { pos, term, traits } = word
-  if (pos === 'verb' || /^(avoir|être) /.test(term))
+  if (pos === 'verb' || (pos === 'adjective' && /^(avoir |être |se |s')/.test(term)))
     return { cited: [], other: frenchVerbForms(term) }
   const isDeclined = pos === 'noun' || pos === 'adjective'
   const feminines = frenchFeminines(word)
-  if (!isDeclined) return { cited: feminines, other: traits.pl ? frenchPlurals(word) : [] }
-  return { cited: feminines, other: [...frenchPlurals(word), ...feminines.map(pluralOf)] }
+  const plurals = isDeclined || traits.pl ? frenchPlurals(word) : []
+  const femininePlurals = isDeclined ? feminines.map(pluralOf) : []
+  const joined = withLastWordJoined(term, JOINED)
+  return { cited: feminines, other: [...plurals, ...femininePlurals, ...joined] }
 }

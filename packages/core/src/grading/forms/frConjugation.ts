@@ -100,7 +100,7 @@ const IMPERSONAL: Record<string, string> = {
 }
 
 const SHORT_IN_IR = /(^(re|dé)?partir|^(res)?sortir|sentir|^(dé)?mentir|repentir)$/
-const KEEPS_ONE_CONSONANT = /(achet|gel|pel|harcel|model|halet|martel)$/
+const KEEPS_ONE_CONSONANT = /(achet|gel|^pel|harcel|model|halet|martel)$/
 const FUTURE_ENDINGS = 'ai as a ons ez ont ais ait ions iez aient'
 
 /** mangeons, commençait: c and g stay soft. */
@@ -110,8 +110,7 @@ const soften = (stem: string): string => stem.replace(/c$/, 'ç').replace(/g$/, 
 function stressedStems(stem: string): string[] {
   if (stem.endsWith('ay')) return [stem.replace(/y$/, 'i'), stem]
   if (/[ou]y$/.test(stem)) return [stem.replace(/y$/, 'i')]
-  if (/e[lt]$/.test(stem) && (!KEEPS_ONE_CONSONANT.test(stem) || stem.endsWith('appel')))
-    return [stem + stem.slice(-1)]
+  if (/e[lt]$/.test(stem) && !KEEPS_ONE_CONSONANT.test(stem)) return [stem + stem.slice(-1)]
   return [stem.replace(/é([^aeiouéêâîôûy]+|[gq]u)$/, 'è$1').replace(/e([^aeiouéèxy]|vr)$/, 'è$1')]
 }
 

@@ -6,7 +6,7 @@ const WITH_ETRE =
 const WITH_EITHER = /^(monter|descendre|passer|sortir|rentrer|retourner|apparaître)$/
 /** Participles of verbs that take no object, and so never agree. */
 const INVARIABLE =
-  /^(été|pu|plu|fallu|ri|souri|dormi|menti|marché|voyagé|fonctionné|(res)?semblé|existé|appartenu|toussé|participé|insisté|résisté|réagi|hésité|éternué|triché|brillé|neigé)$/
+  /^(été|pu|plu|fallu|ri|souri|dormi|menti|marché|voyagé|fonctionné|(res)?semblé|existé|appartenu|toussé|participé|insisté|résisté|réagi|hésité|éternué|triché|brillé|neigé|agi|bavardé|skié|cliqué|survécu)$/
 
 /** Joins a pronoun that elides in front of a vowel: me lave, m'habille. */
 export const withFrenchPronoun = (pronoun: string, form: string): string =>
@@ -58,5 +58,7 @@ export function frenchVerbForms(term: string): string[] {
   }
   // The preposition that introduces an object may be left off: a besoin, s'attend.
   const rests = new Set([rest, rest.replace(/ (de|à|sur|pour)$/, '')])
+  // A possessive follows the subject: fais ta valise.
+  for (const person of ['m', 't']) rests.add(rest.replace(/ s(on|a|es) /, ` ${person}$1 `))
   return [...new Set([...rests].flatMap((tail) => forms.map((form) => form + tail)))]
 }

@@ -1,10 +1,18 @@
-import { inflectAgreeing, replaceEnding } from './agreement'
+import { inflectAgreeing, replaceEnding, withLastWordJoined } from './agreement'
 import type { Inflectable, WordForms } from './inflection'
 import { italianVerbForms } from './itVerbs'
 
 const PREPOSITION =
   /^(di|a|ad|da|in|con|su|per|senza|fuori|e|(de|a|da|ne|su)(l|llo|lla|i|gli|lle))$|'/
 const ADVERB = /^(poco|non|ben|più|meno|molto)$/
+
+/** Prepositions joined with an article. */
+const JOINED = new Map(
+  Object.entries({ a: 'a', di: 'de', da: 'da', in: 'ne', su: 'su' }).map(([preposition, stem]) => [
+    preposition,
+    ['l', 'llo', 'lla', "ll'", 'i', 'gli', 'lle'].map((article) => stem + article).join(' '),
+  ]),
+)
 
 const MASCULINE_PLURALS: [RegExp, string][] = [
   [/io$/, 'i'],
@@ -49,13 +57,14 @@ const superlatives = (plural: string): string[] =>
 
 export function inflectItalian(word: Inflectable): WordForms {
   const { pos, term, traits } = word
-  if (pos === 'verb' || /^(avere|essere) /.test(term))
+  if (pos === 'verb' || (pos === 'adjective' && /^(avere|essere) /.test(term)))
     return { cited: [], other: italianVerbForms(term) }
   const feminines = italianFeminines(word)
   const isDeclined = pos === 'noun' || pos === 'adjective' || traits.pl !== undefined
   const plurals = isDeclined ? italianPlurals(word) : []
   const other = [
     ...plurals,
+    ...withLastWordJoined(term, JOINED),
     ...feminines.map((feminine) => agree(feminine, FEMININE_PLURALS)),
     ...(pos === 'adjective' ? plurals.flatMap(superlatives) : []),
   ]
