@@ -3,7 +3,8 @@ import type { Inflectable, WordForms } from './inflection'
 
 const ADJECTIVE_ENDINGS = ['e', 'er', 'es', 'en', 'em']
 const UNDECLINED = /(^(super|genug|allein|egal|orange)|^aus|[ay]|[^e]i| [A-ZÄÖÜ]\S*)$/
-const UNCOMPARED = /^(besser|schlimmer|ganz|eigen|tot|kaputt|kostenlos|verheiratet)$/
+const UNCOMPARED =
+  /^(besser|schlechter|ganz|eigen|tot|kaputt|kostenlos|verheiratet|gesamt|doppelt|.* ein|ge.+(en|[^h]t))$/
 const DETERMINER = /^(jed|welch|dies|jen|solch|manch|all|beid|ein|kein|ander)(er|es|e)$/
 const POSSESSIVE = /^(mein|dein|sein|ihr|Ihr|unser|euer|kein|ein)$/
 
@@ -40,11 +41,12 @@ function genitives(noun: string, gender: string | undefined, plurals: string[]):
   const isWeak = gender === 'm' && plurals.some((form) => [`${noun}n`, `${noun}en`].includes(form))
   if (/(name|danke|wille|glaube|buchstabe|funke)$/i.test(noun)) return [`${noun}n`, `${noun}ns`]
   if (isWeak && !MIXED.test(noun)) return []
+  if (/(Herz|[tT]ennis)$/.test(noun)) return []
   if (noun.endsWith('nis') || /bus$/i.test(noun)) return [`${noun}ses`]
   if (/[^a]us$/.test(noun) && noun.length > 5) return []
   if (/[sßxz]$/.test(noun)) return [`${noun}es`]
   const takesOnlyS =
-    /([^i]e[lmnr]|[aeioyé]|[^a]u|ing|lein|[^a]um|..[^aeiou](al|il|ol|ar|är|eur|ier|[aio]n|om|or|ig|ich|et|amm))$/.test(
+    /([^i]e[lmnr]|[aeioyé]|[^a]u|e[lr]n|isch|ik|ing|lein|[^a]um|..[^aeiou](al|il|ol|ar|är|eur|ier|[aio]n|om|or|ig|ich|et|amm))$/.test(
       noun,
     )
   return takesOnlyS || plurals.includes(`${noun}s`) ? [`${noun}s`] : [`${noun}s`, `${noun}es`]

@@ -32,7 +32,9 @@ const linked = (stem: string): string =>
 
 function pastForms(past: string): string[] {
   if (past.endsWith('e')) return ['', 'st', 'n', 't'].map((ending) => past + ending)
-  const second = /[sßz]$/.test(past) ? ['est', 't'] : [/[dt]$/.test(past) ? 'et' : 't', 'st']
+  const second = /[dt]$/.test(past)
+    ? ['est', 'st', 'et']
+    : [/[sßz]$/.test(past) ? 'est' : 'st', 't']
   const indicative = ['', 'en', ...second].map((ending) => past + ending)
   // warf and starb have würfe and stürbe, which no learner needs.
   if (/ar[bf]$/.test(past)) return indicative

@@ -4,6 +4,7 @@ import { italianVerbForms } from './itVerbs'
 
 const PREPOSITION =
   /^(di|a|ad|da|in|con|su|per|senza|fuori|e|(de|a|da|ne|su)(l|llo|lla|i|gli|lle))$|'/
+const UNCOMPARED = /(ale|iore|simo|^(ottimo|altro|stesso|secondo|terzo|medio|doppio|seguente))$/
 const ADVERB = /^(poco|non|ben|più|meno|molto)$/
 
 /** Prepositions joined with an article. */
@@ -66,7 +67,7 @@ export function inflectItalian(word: Inflectable): WordForms {
     ...plurals,
     ...withLastWordJoined(term, JOINED),
     ...feminines.map((feminine) => agree(feminine, FEMININE_PLURALS)),
-    ...(pos === 'adjective' ? plurals.flatMap(superlatives) : []),
+    ...(pos === 'adjective' && !UNCOMPARED.test(term) ? plurals.flatMap(superlatives) : []),
   ]
   return { cited: feminines, other }
 }

@@ -2,7 +2,9 @@ import { withEndings } from './agreement'
 import { conjugateItalian } from './itConjugation'
 
 const REFLEXIVES = 'mi ti si ci vi'
-const OBJECTS = 'mi ti si ci vi lo la li le gli ne'
+/** The pronouns that can join a command to any person. */
+const OBJECTS = 'ci lo la li le gli ne'
+const NO_COMMANDS = /^(essere|avere|potere|dovere|volere|sapere|piovere|succedere)$/
 
 /** Splits rendersi conto into its infinitive and what follows. Some are cut short: far cadere. */
 export function splitItalianVerb(term: string): {
@@ -29,9 +31,14 @@ export function italianVerbForms(term: string): string[] {
   const [, second = '', third = '', we = '', you = ''] = present
   const shortInfinitive = verb.replace(/r?re$/, 'r')
   const imperative = verb.endsWith('are') ? third : second
-  const hosts = [shortInfinitive, gerund, we, you, ...(imperative.length > 3 ? [imperative] : [])]
   const forms = [verb, gerund, ...finite, ...participles]
-  forms.push(...hosts.flatMap((host) => withEndings(host, OBJECTS)))
+  forms.push(
+    ...[shortInfinitive, gerund].flatMap((host) => withEndings(host, `${OBJECTS} mi ti si vi`)),
+  )
+  if (!NO_COMMANDS.test(verb)) {
+    forms.push(...withEndings(we, OBJECTS), ...withEndings(you, `${OBJECTS} mi vi`))
+    if (imperative.length > 3) forms.push(...withEndings(imperative, `${OBJECTS} mi ti`))
+  }
   if (isReflexive) {
     forms.push(
       ...REFLEXIVES.split(' ').flatMap((pronoun) => finite.map((form) => `${pronoun} ${form}`)),
