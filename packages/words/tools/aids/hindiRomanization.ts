@@ -17,11 +17,11 @@ const VOWELS = pairs(
 const NASAL = 'ṅ'
 const AKSHARA = /((?:[क-ह]़?्)*[क-ह]़?्?)?([अ-औा-ौ])?([ँं])?(ः)?/gu
 
-/** Parts of compounds that are said as words of their own, so that no vowel drops across the seam. */
+/** Parts of compounds and doubled stems, which are said as words of their own. */
 const PREFIX =
-  /^(अ(?=सफल|समान|सहम|सहन|सहय|परिव)|बे(?=घर|ख़बर|वक़ूफ़|रहम)|ना(?=पसंद|समझ)|ग़ैर|लोक(?=[कतप])|जन्म(?=[दतस])|देश(?=[भद]))(?=..)/u
+  /^((..)(?=\2ाना)|अ(?=सफल|समान|सहम|सहन|सहय|परिव)|बे(?=घर|ख़बर|वक़ूफ़|रहम)|ना(?=पसंद|समझ)|ग़ैर|लोक(?=[कतप])|जन्म(?=[दतस])|देश(?=[भद]))(?=..)/u
 const SUFFIX =
-  /(?<=...)(दार|दारी|पूर्ण|शील|शीलता|जनक|कर्मी|कर्ता|घर|ख़ाना|मंद|नाक|वाद|वादी|कार|कारी|कारिता|पन|वाला|तंत्र|शास्त्र|कोश|हीन|कालिक|कालीन|स्थान|पति|गाह|बाज़ी|ख़ोरी|शुदा)$/u
+  /(?<=..)(करण|वचन|दार|दारी|पूर्ण|शील|शीलता|जनक|कर्मी|कर्ता|घर|ख़ाना|मंद|नाक|वाद|वादी|कार|कारी|कारिता|पन|वाला|तंत्र|शास्त्र|कोश|हीन|कालिक|कालीन|स्थान|पति|गाह|बाज़ी|ख़ोरी|शुदा)$/u
 
 interface Syllable {
   consonants: string[]
@@ -78,14 +78,12 @@ function dropSchwas(syllables: Syllable[]): void {
     const afterOpen =
       before.vowel !== '' &&
       (before.nasal !== 'ं' || before.vowel !== 'a' || /^[gd]$/.test(syllable.consonants.join('')))
+    // Learned words keep it before a final short i (pragati) and in -īyatā.
+    const learned =
+      (after === last && after.vowel === 'i') ||
+      (before.vowel === 'ī' && syllable.consonants[0] === 'y')
     const single = syllable.consonants.length === 1 && after.consonants.length === 1
-    if (
-      syllable.inherent &&
-      afterOpen &&
-      single &&
-      after.vowel !== '' &&
-      syllable.consonants[0] !== 'y'
-    )
+    if (syllable.inherent && afterOpen && single && after.vowel !== '' && !learned)
       syllable.vowel = ''
   }
 }

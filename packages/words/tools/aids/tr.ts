@@ -11,7 +11,8 @@ export function turkishAids({ term, fields }: Cell, pos: PartOfSpeech): ReadingA
     return { grammar: [['present', turkishAorist(term, fields.class)]] }
   }
   if (pos !== 'noun' || /^\p{Lu}/u.test(term)) return {}
-  if (fields.pl) return { grammar: [['plural', fields.pl.join(', ')]] }
+  // Only a compound such as yatak odası lists a plural, and it takes an n.
+  if (fields.pl) return { grammar: [['parts', addSuffix(term, 'nI')]] }
   const accusative = declineTurkish(term, '(y)I', fields.class)
   return accusative === addSuffix(term, '(y)I') ? {} : { grammar: [['parts', accusative]] }
 }

@@ -37,7 +37,7 @@ const CONJUGATED_HELPERS = [
 const HELPERS = 'सकना लेना देना जाना लो दो जाओ लिया दिया ली दी लिए दिए लीजिए दीजिए जाइए'.split(' ')
 /** Words that agree in gender and number inside a longer term. */
 const AGREEING =
-  /^(का|वाला|हुआ|सा|बड़ा|छोटा|खड़ा|पूरा|अच्छा|बुरा|नया|पुराना|थका|पक्का|ठंडा|गीला|हल्का|सीधा|कड़ा|बना|लगा|चला)$/
+  /^(का|वाला|हुआ|सा|बड़ा|छोटा|खड़ा|पूरा|अच्छा|बुरा|नया|पुराना|थका|पक्का|ठंडा|गीला|हल्का|सीधा|कड़ा|लंबा|भूखा|भरा|दुगुना|तिगुना|सौतेला|बिखरा|नशीला|पहला|दूसरा|तीसरा|पिछला|अगला|सस्ता|थोड़ा|कितना|मेरा|अपना)$/
 
 const PRONOUNS = [
   'मैं मुझ मुझे मैंने मुझको मुझसे मुझमें',
@@ -75,6 +75,8 @@ function withVariantSpellings(form: string): string[] {
 function agreeingForms(word: string): [plural: string, feminine: string] | undefined {
   const [, stem, nasal = ''] = /^(.+?)(?:(?<=[ाोन])या|(?<=ा)याँ|ा|आ)([ँं]?)$/.exec(word) ?? []
   if (stem === undefined) return undefined
+  const past = Object.values(IRREGULAR_PASTS).find(([masculine]) => masculine === word)
+  if (past) return [past[1], past[2]]
   if (word.endsWith('याँ')) return [`${stem}एँ`, `${stem}ईं`]
   if (word === `${stem}या`) return [`${stem}ए`, `${stem}ई`]
   return [attach(stem, nasal ? 'ें' : 'े'), attach(stem, nasal ? 'ीं' : 'ी')]
@@ -128,6 +130,10 @@ function verbForms(infinitive: string): string[] {
     ...polite.flatMap((form) => [form, `${form}गा`]),
     ...CONJUGATED_HELPERS.flatMap(withCopulas).map((helper) => `${stem} ${helper}`),
     ...HELPERS.map((helper) => `${stem} ${helper}`),
+    // पिओ is more often written पियो.
+    ...(stem.endsWith('ी')
+      ? ['ो', 'ोगे', 'ोगी'].map((ending) => `${stem.slice(0, -1)}िय${ending}`)
+      : []),
     ...(stem === 'हो' ? Object.values(COPULAS).flat() : []),
   ]
 }
@@ -147,21 +153,19 @@ function nounForms(noun: string, feminine: boolean, fixed: boolean): string[] {
       ...(noun.endsWith('या') ? [`${noun.slice(0, -2)}ए`] : []),
     ]
   }
-  const [, pluralStem] = /^(.+?)(?:ाँ|[ेए][ँं]?)$/.exec(noun) ?? []
+  if (noun.endsWith('ापन')) return [`${attach(noun.slice(0, -3), 'े')}पन`]
+  // Some terms are plurals already: छुट्टियाँ, यादें, कपड़े.
+  const [, pluralStem] = /^(.+?)(?:(?<=िय)ाँ|ें|एँ|े)$/.exec(noun) ?? []
   if (pluralStem !== undefined) return [attach(pluralStem, 'ों')]
+  if (/[ँंो]$/.test(noun)) return []
   return [attach(noun, 'ों'), ...(feminine ? [attach(noun, 'ें')] : [])]
 }
 
 /** Every agreeing word of a term in the plural, then in the feminine. */
-function agreeThroughout(
-  text: string,
-  agrees: (word: string, isLast: boolean) => boolean,
-): string[] {
+function agreeThroughout(text: string, agrees: (word: string, rest: string) => boolean): string[] {
   return [0, 1].map((index) =>
     text.replace(/[^ -]+/g, (word, at: number) =>
-      agrees(word, at + word.length === text.length)
-        ? (agreeingForms(word)?.[index] ?? word)
-        : word,
+      agrees(word, text.slice(at + word.length)) ? (agreeingForms(word)?.[index] ?? word) : word,
     ),
   )
 }
@@ -194,7 +198,8 @@ export function inflectHindi({ term, pos, traits }: Inflectable): WordForms {
   } else if (['adjective', 'pronoun', 'number'].includes(pos)) {
     const [plural = term, feminine = term] = agreeThroughout(
       term,
-      (word, isLast) => AGREEING.test(word) || (isLast && !fixed),
+      // The last word agrees, and so does a participle before हुआ or the first half of a pair.
+      (word, rest) => AGREEING.test(word) || (!fixed && /^( हुआ|-[^ ]+)?$/.test(rest)),
     )
     cited.push(feminine)
     other.push(plural)
@@ -206,7 +211,8 @@ export function inflectHindi({ term, pos, traits }: Inflectable): WordForms {
     other.push(...cases(last).map((form) => lead + form))
     if (rest.length > 0) other.push(...cases(first).map((form) => [form, ...rest].join(' ')))
   }
-  const finish = (forms: string[]): string[] =>
-    [...new Set(forms.flatMap(withVariantSpellings))].filter((form) => form !== term)
+  const finish = (forms: string[]): string[] => [
+    ...new Set(forms.filter((form) => form !== term).flatMap(withVariantSpellings)),
+  ]
   return { cited: finish(cited), other: finish(other) }
 }

@@ -11,11 +11,11 @@ const AFTER_PLAIN = list(
 const AFTER_VERB = list(
   '자 기로 기_전에 고_있다 고_있어 고_있어요 고_있습니다 고_있는 고_있었어요 고_싶다 고_싶어 고_싶어요 고_싶습니다 지_마 지_마세요 지_못해요 지_못했어요',
 )
-const AFTER_INFINITIVE = list('서 도 야 야_해요 야_합니다 야_돼요 야_하다 도_돼요')
+const AFTER_INFINITIVE = list('서 서는 도 야 야겠어요 야_해요 야_합니다 야_돼요 야_하다 도_돼요')
 const AFTER_VERB_INFINITIVE = list(
-  '라 _주다 _줘 _줘요 _주세요 _줬어요 _보다 _봐요 _보세요 _봤어요 _있다 _있어요',
+  '라 _주다 _줘 _줘요 _주세요 _줬어요 _주시겠어요 _보다 _봐요 _보세요 _봤어요 _있다 _있어요',
 )
-const AFTER_ADJECTIVE_INFINITIVE = list('지다 져요 졌어요 _보여요')
+const AFTER_ADJECTIVE_INFINITIVE = list('지다 지고 지는 져요 졌어요  _보여요')
 const AFTER_PAST = list('다 어 어요 습니다 습니까 고 지만 는데 던 으면 네요 나요 죠 을_때 다고')
 const AFTER_OPEN = list(
   '니까 세요 셔요 시다 시고 시면 시는 신 십니다 십니까 셨어요 셨습니다 시겠어요',
@@ -31,6 +31,7 @@ const AFTER_CONSONANT = list(
   '이 은 을 과 이나 이랑 이에요 이야 이었다 이었어요 이었습니다 이세요 이고 이라고 이라는 이요',
 )
 const AFTER_VOWEL = list('가 는 를 와 나 랑 예요 야 다 였다 였어요 였습니다 세요 고 라고 라는 요')
+const AFTER_PLURAL = ['', ...list('이 은 을 과 의 에 에게 에서 한테 도 만 로 이에요 입니다')]
 /** Words that change shape before a particle or a counter. */
 const SHORT_FORMS: Record<string, string> = {
   나: '내가 난 날 내게',
@@ -61,9 +62,8 @@ function withParticles(noun: string): string[] {
 /** The copula 이다 after a noun, as in 국제적이다, which is also cited as 국제적. */
 const isCopula = ({ term, pos, traits }: Inflectable): boolean =>
   term === '이다' ||
-  (term.endsWith('이다') &&
-    (pos === 'adjective' || !!traits.class?.includes('copula')) &&
-    !traits.class?.includes('regular'))
+  (pos === 'adjective' && term.endsWith('적이다')) ||
+  !!traits.class?.includes('copula')
 
 const isPredicate = ({ term, pos }: Inflectable): boolean =>
   term.endsWith('다') && (pos === 'verb' || pos === 'adjective')
@@ -81,13 +81,21 @@ export function politeKorean(word: Inflectable): string | undefined {
   return `${koreanStems(stem, word.traits.class).infinitives[0]}요`
 }
 
+/** Korean may say with a verb what the concept says with an adjective, or the reverse: `class` tells. */
+const isVerb = ({ pos, traits }: Inflectable): boolean =>
+  pos === 'verb' ? !traits.class?.includes('adjective') : !!traits.class?.includes('verb')
+
 function predicateForms(word: Inflectable): string[] {
-  const { plain, linking, open, infinitives } = koreanStems(
-    word.term.slice(0, -1),
-    word.traits.class,
-  )
+  const stems = koreanStems(word.term.slice(0, -1), word.traits.class)
+  const { plain, linking, open } = stems
   const copula = isCopula(word) || plain.endsWith('아니')
-  const acts = word.pos !== 'adjective' && !copula
+  // The copula contracts only after a vowel: 의사였다, but 학생이었다.
+  const uncontracted =
+    copula &&
+    plain !== '이' &&
+    (plain.endsWith('아니') || lastRhyme(plain.slice(0, -1)).final !== '')
+  const infinitives = uncontracted ? [`${plain}어`] : stems.infinitives
+  const acts = !copula && isVerb(word)
   // Before ㄴ and ㅂ a final ㄹ drops, but the other irregular stems stay whole.
   const beforeN = lastRhyme(plain).final === 'ㄹ' ? open : plain
   const endsOpen = lastRhyme(beforeN).final === ''
@@ -114,13 +122,13 @@ function predicateForms(word: Inflectable): string[] {
   if (!acts)
     return [
       ...forms,
-      `${plain}다고`,
+      ...attach([plain], list('다고 대요 다는')),
       ...attach(infinitives.slice(0, 1), AFTER_ADJECTIVE_INFINITIVE),
     ]
   return [
     ...forms,
     ...attach([plain], AFTER_VERB),
-    ...attach([statement], list('다 다고 다면')),
+    ...attach([statement], list('다 다고 다면 다는 대요')),
     ...attach([linking], list('러 려고 려면 라고')),
     ...attach(
       infinitives.slice(0, 1),
@@ -148,6 +156,12 @@ export function inflectKorean(word: Inflectable): WordForms {
   const { term, pos } = word
   if (!endsInSyllable(term)) return { cited: [], other: [] }
   if (isPredicate(word)) return inflectPredicate(word)
+  if (pos === 'adjective' && term.endsWith('적') && term.length > 2) {
+    const { other } = inflectPredicate({ ...word, term: `${term}이다` })
+    return { cited: [`${term}이다`], other }
+  }
+  // A word that only stands before a noun (이런, 구운) takes no particle.
+  if (word.traits.class?.includes('fixed')) return { cited: [], other: [] }
   if (pos === 'adverb')
     return {
       cited: [],
@@ -160,8 +174,7 @@ export function inflectKorean(word: Inflectable): WordForms {
     ['noun', 'pronoun', 'number', 'counter', 'adjective', 'preposition'].includes(pos) &&
     (pos === 'noun' || !term.endsWith('의'))
   if (!takesParticles) return { cited: [], other: [] }
-  const plural =
-    pos === 'noun' || pos === 'pronoun' ? [`${term}들`, ...withParticles(`${term}들`)] : []
+  const plural = pos === 'noun' || pos === 'pronoun' ? attach([`${term}들`], AFTER_PLURAL) : []
   const short = pos === 'adjective' ? [] : (SHORT_FORMS[term]?.split(' ') ?? [])
   return { cited: [], other: [...withParticles(term), ...plural, ...short] }
 }

@@ -23,7 +23,9 @@ function openInfinitives(stem: string, classes: readonly string[]): string[] {
   if (classes.includes('reo')) return [`${stem}러`]
   if (/^(그|이|저)러$/.test(stem)) return [`${before}래`]
   if (vowel === 'ㅡ') {
-    const ending = withLastRhyme(stem, { vowel: isBright(before) ? 'ㅏ' : 'ㅓ' })
+    // These syllables are verbs of their own, which ignore what is compounded before them: 싹터.
+    const bright = isBright(before) && !/[끄뜨쓰크트]$/.test(stem)
+    const ending = withLastRhyme(stem, { vowel: bright ? 'ㅏ' : 'ㅓ' })
     const doubles = stem.endsWith('르') && !classes.includes('regular')
     return [doubles ? withLastRhyme(before, { final: 'ㄹ' }) + ending.slice(-1) : ending]
   }
@@ -31,7 +33,7 @@ function openInfinitives(stem: string, classes: readonly string[]): string[] {
   if (/[ㅐㅔ]/.test(vowel)) return [stem, harmonized(stem)]
   const contraction = CONTRACTIONS[vowel]
   // These are rarely or never contracted: 기어요, not 겨요.
-  if (contraction === undefined || /(^| )(기|비|시|띠|쏘)$/.test(stem)) return [harmonized(stem)]
+  if (contraction === undefined || /(^| )(기|비|띠)$/.test(stem)) return [harmonized(stem)]
   const contracted = withLastRhyme(stem, { vowel: contraction })
   return stem.endsWith('오') ? [contracted] : [contracted, harmonized(stem)]
 }

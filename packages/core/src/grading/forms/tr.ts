@@ -3,10 +3,11 @@ import { addSuffix, addSuffixes, countSyllables, endsInVowel } from './turkishSu
 import { turkishVerbForms } from './turkishVerbs'
 
 const SOFTENED: Record<string, string> = { p: 'b', ç: 'c', t: 'd', k: 'ğ', g: 'ğ' }
-const CASES = '(y)I (y)A DA DAn (n)In (y)lA DAki DIr (y)DI DAyIm DAyIz DAsIn DAydI DAdIr'
+const CASES =
+  '(y)I (y)A DA DAn (n)In (y)lA DAki DIr (y)DI DAyIm DAyIz DAsIn DAydI DAdIr DAnIm DAnsIn'
 /** A third person's suffix takes an n before a case. */
 const CASES_AFTER_OWNER = 'nI nA ndA ndAn nIn ylA ndAki dIr ydI yIm yIz ndAyIm ndAdIr'
-const OWNED_CASES = 'I A DA DAn In lA DAki'
+const OWNED_CASES = 'I A DA DAn In lA DAki DIr'
 const COPULAS = '(y)Im sIn (y)Iz sInIz (y)DIm (y)DIn (y)DIk (y)DInIz (y)DIlAr (y)mIş (y)sA (y)ken'
 const PRONOUNS = [
   'ben beni bana bende benden benim benimle',
@@ -27,7 +28,7 @@ export function turkishVowelStem(term: string, classes: readonly string[] = []):
   const word = term.slice(term.lastIndexOf(' ') + 1)
   const softens =
     classes.includes('soft') ||
-    (!classes.includes('hard') && countSyllables(word) > 1 && /([pçk]|log)$/.test(word))
+    (!classes.includes('hard') && countSyllables(word) > 1 && /([pç]|[^rs]k|log)$/.test(word))
   const final = term.slice(-1)
   const last = softens ? (term.endsWith('nk') ? 'g' : (SOFTENED[final] ?? final)) : final
   const body = term.slice(0, classes.includes('drop') ? -2 : -1)
@@ -90,7 +91,9 @@ function otherForms({ term, pos, traits }: Inflectable): string[] {
   if (pronoun) return pronoun.slice(1)
   const [plural] = traits.pl ?? []
   if (plural !== undefined && /l(arı|eri)$/.test(plural)) return compoundForms(term, plural)
-  if (classes.includes('owned')) return addSuffixes(term, CASES_AFTER_OWNER)
+  // The class `owned` is for a compound that is always plural: insan hakları.
+  if (classes.includes('owned'))
+    return [...addSuffixes(term, CASES_AFTER_OWNER), ...ownedForms(`${term}m`)]
   if (pos === 'adverb')
     return /[dt][ae]$/.test(term) ? addSuffixes(term, `ki DIr yDI ${COPULAS}`) : []
   if (!['noun', 'adjective', 'number', 'pronoun', 'counter'].includes(pos)) return []

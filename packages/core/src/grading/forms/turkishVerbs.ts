@@ -13,12 +13,20 @@ const beforeVowel = (stem: string, classes: readonly string[]): string =>
     ? `${stem.slice(0, -1)}d`
     : stem
 
-/** The aorist of an infinitive, which a dictionary prints since the stem does not always give it. */
+const isNegative = (infinitive: string): boolean => /(mamak|memek)$/.test(infinitive)
+
+/**
+ * The aorist, which a dictionary prints since the stem does not always give it. `class: ar` marks
+ * a compound of a one-syllable verb (vazgeçer).
+ */
 export function turkishAorist(infinitive: string, classes: readonly string[] = []): string {
   const stem = infinitive.slice(0, -3)
+  if (isNegative(infinitive)) return `${stem}z`
   const word = lastWord(stem)
   const low =
-    classes.includes('soft') || (countSyllables(word) === 1 && !HIGH_AORISTS.includes(word))
+    classes.includes('soft') ||
+    classes.includes('ar') ||
+    (countSyllables(word) === 1 && !HIGH_AORISTS.includes(word))
   return endsInVowel(stem) ? `${stem}r` : addSuffix(beforeVowel(stem, classes), low ? 'Ar' : 'Ir')
 }
 
@@ -50,7 +58,7 @@ function sharedForms(stem: string, vowelStem: string): string[] {
     stem,
     ...addSuffixes(
       stem,
-      'sIn sInlAr mAk mAktA mAktAdIr mAktAn mAdAn mA mAyA mAyI mAm mAn mAsI mAsInI mAmIz mAnIz mAlArI mIştIr',
+      'sIn sInlAr mAk mAktA mAktAdIr mAktAn mAdAn mA mAyA mAyI mAm mAn mAsI mAsInI mAmIz mAnIz mAlArI mIştIr mAlIdIr mAnIn',
     ),
     ...addSuffixes(stem, 'DIğIm DIğIn DIğI DIğInI DIğIndA DIğImIz DIğInIz DIklArI DIktAn DIkçA'),
     ...addSuffixes(glideStem, '(y)In (y)InIz (y)An (y)AnlAr (y)Ip (y)ArAk (y)IncA (y)AyIm (y)AlIm'),
@@ -72,6 +80,7 @@ function passiveStem(stem: string, vowelStem: string): string {
 
 export function turkishVerbForms(infinitive: string, classes: readonly string[]): string[] {
   const stem = infinitive.slice(0, -3)
+  if (isNegative(infinitive)) return [...sharedForms(stem, stem), ...negativeAorist(stem)]
   const vowelStem = beforeVowel(stem, classes)
   const glideStem = vowelStem.replace(/(^| )([dy])e$/, '$1$2i')
   const aorist = turkishAorist(infinitive, classes)
