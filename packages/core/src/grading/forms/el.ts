@@ -1,4 +1,4 @@
-import { adjectiveCases, agreeing, comparativeOf, nounCases } from './elNominals'
+import { adjectiveCases, agreeing, comparativeOf, nominatives, nounCases } from './elNominals'
 import { conjugate } from './elVerbs'
 import type { Inflectable, WordForms } from './inflection'
 
@@ -19,13 +19,21 @@ function verbForms({ term, traits }: Inflectable): WordForms {
   const starts = before === 'μου ' ? ['', ...PRONOUNS.map((pronoun) => `${pronoun} `)] : [before]
   return {
     // Dictionaries print both: μιλάω, μιλώ.
-    cited: /..άω$/.test(verb) && forms.includes(`${verb.slice(0, -2)}ώ`) ? [`${before}${verb.slice(0, -2)}ώ${after}`] : [],
+    cited:
+      /..άω$/.test(verb) && forms.includes(`${verb.slice(0, -2)}ώ`)
+        ? [`${before}${verb.slice(0, -2)}ώ${after}`]
+        : [],
     other: starts.flatMap((start) => forms.map((form) => start + form + after)),
   }
 }
 
 /** In a phrase of the class `adj` the first word agrees with the second. Otherwise it is the noun. */
-function nounPhraseForms(phrase: string, gender: string, classes: readonly string[], plural?: string): string[] {
+function nounPhraseForms(
+  phrase: string,
+  gender: string,
+  classes: readonly string[],
+  plural?: string,
+): string[] {
   const words = phrase.split(' ')
   const head = classes.includes('adj') && words.length > 1 ? 1 : 0
   const noun = words[head] ?? ''
@@ -43,18 +51,18 @@ function nounPhraseForms(phrase: string, gender: string, classes: readonly strin
 
 function nounForms({ term, traits }: Inflectable): WordForms {
   const { g: [gender = 'n'] = [], fem = [], pl = [], class: classes = [] } = traits
-  return {
-    cited: [...fem],
-    other: [
-      ...nounPhraseForms(term, gender, classes, pl[0]),
-      ...fem.flatMap((feminine) => nounPhraseForms(feminine, 'f', classes)),
-    ],
-  }
+  const forms = [
+    ...nounPhraseForms(term, gender, classes, pl[0]),
+    ...fem.flatMap((feminine) => nounPhraseForms(feminine, 'f', classes)),
+  ]
+  return { cited: [...fem], other: forms }
 }
 
 function adjectiveForms({ term, pos, traits }: Inflectable): WordForms {
   const words = term.split(' ')
-  const head = words.findIndex((word) => /(?:[οόηήύ]ς|[ωώ]ν)$/.test(word) && word !== 'της' && words[0] !== 'της')
+  const head = words.findIndex(
+    (word) => /(?:[οόηήύ]ς|[ωώ]ν)$/.test(word) && word !== 'της' && words[0] !== 'της',
+  )
   const adjective = words[head]
   if (!adjective || traits.class?.includes('fixed')) return { cited: [], other: [] }
   const inPhrase = (form: string): string =>
@@ -64,7 +72,9 @@ function adjectiveForms({ term, pos, traits }: Inflectable): WordForms {
   return {
     // Textbooks cite all three genders: καλός, καλή, καλό.
     cited: genders.flatMap((cases) => cases[0] ?? []).map(inPhrase),
-    other: [...genders, ...(comparative ? adjectiveCases(comparative) : [])].flat(2).map(inPhrase),
+    other: [...genders, ...(comparative ? adjectiveCases(comparative).map(nominatives) : [])]
+      .flat(2)
+      .map(inPhrase),
   }
 }
 

@@ -1,7 +1,10 @@
 const VOWEL_SOUND = /[αεου][ιί]|[αεο][υύ]|[αεηιουωάέήίόύώϊϋΐΰ]/g
 
 export const withoutAccent = (text: string): string =>
-  text.normalize('NFD').replace(/\u0301/g, '').normalize('NFC')
+  text
+    .normalize('NFD')
+    .replace(/\u0301/g, '')
+    .normalize('NFC')
 
 /** A vowel, or a pair of letters that makes one syllable, with its place in the word. */
 export interface Vowel {

@@ -56,7 +56,7 @@ const NOUN_ENDINGS: [gender: string, pattern: RegExp, endings: string][] = [
 // prettier-ignore
 const PLURAL_ENDINGS: [pattern: RegExp, endings: string][] = [
   [/ο[ιί]$/, 'οι ων/^ων ους/^ους'], [/είς$/, 'είς έων/ών είς'], [/εις$/, 'εις εων εις'],
-  [/δες$/, 'ες ων ες'], [/[εέ]ς$/, 'ες !ων/^ων ες'], [/[^ε]ια$/, 'α !ων/^ων α'],
+  [/δες$/, 'ες ων ες'], [/(?:τητες|ονες|ντες)$/, 'ες ^ων ες'], [/[εέ]ς$/, 'ες !ων ες'], [/όγια$/, 'α ^ων α'], [/[^ε]ια$/, 'α !ων α'],
   [/[αά]$/, 'α ^ων α'], [/η$/, 'η !ων η'],
 ]
 
@@ -113,9 +113,17 @@ export function agreeing(adjective: string, gender: string): Cases {
   return adjectiveCases(adjective)[0] ?? Array.from({ length: 6 }, () => [adjective])
 }
 
+/** A gender's two nominatives. They are enough for a form that not every word has. */
+export const nominatives = (cases: Cases): Cases => cases.filter((_, slot) => slot % 3 === 0)
+
 /** The one-word comparative, which only the simple adjectives have. */
 export function comparativeOf(adjective: string): string | undefined {
-  if (/(?:μ[εέ]νος|[^ο][^ς]|[^οόύή]ς)$/.test(adjective) || accentFromEnd(adjective) > 3) return undefined
-  const ending = adjective.endsWith('ύς') ? 'ύτερος' : adjective.endsWith('ής') ? 'έστερος' : 'ότερος'
+  if (/(?:μ[εέ]νος|τερος|[^ο][^ς]|[^οόύή]ς)$/.test(adjective) || accentFromEnd(adjective) > 2)
+    return undefined
+  const ending = adjective.endsWith('ύς')
+    ? 'ύτερος'
+    : adjective.endsWith('ής')
+      ? 'έστερος'
+      : 'ότερος'
   return joinAll(adjective.slice(0, -2), ending)[0]
 }

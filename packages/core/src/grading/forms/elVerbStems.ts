@@ -33,7 +33,10 @@ export function withoutAugment(aoristStem: string, verb: string): string {
   const plain = withoutAccent(aoristStem)
   if (augment < 0 || present.startsWith(plain.slice(0, augment + 2))) return plain
   const onset = /^[^αεηιουω]*/.exec(rest)?.[0] ?? ''
-  const starts = [present.lastIndexOf(rest.slice(0, onset.length + 1)), present.indexOf(onset, augment - 1)]
+  const starts = [
+    present.lastIndexOf(rest.slice(0, onset.length + 1)),
+    present.indexOf(onset, augment - 1),
+  ]
   const start = starts.find((index) => index >= 0) ?? augment
   return present.slice(0, start) + rest
 }
@@ -53,7 +56,10 @@ export function imperfectStem(presentStem: string, aoristStem: string, perfectiv
 export function passiveStems(perfective: string, verb: string): [string[], string[]] {
   const stem = withoutAccent(perfective).slice(0, -1)
   if (verb.endsWith('εύω'))
-    return [[`${withoutAccent(verb).slice(0, -1)}τ`], [`${withoutAccent(verb).slice(0, -1)}μ`, `${stem}μ`]]
+    return [
+      [`${withoutAccent(verb).slice(0, -1)}τ`],
+      [`${withoutAccent(verb).slice(0, -1)}μ`, `${stem}μ`],
+    ]
   if (perfective.endsWith('ψ')) return [[`${stem}φτ`], [`${stem}μμ`]]
   if (perfective.endsWith('ξ')) return [[`${stem}χτ`, `${stem}χθ`], [`${stem}γμ`]]
   if (!perfective.endsWith('σ')) return [[], []]

@@ -1,5 +1,5 @@
 import { accentAt, joinAll, joinRecessive, vowelsOf, withoutAccent } from './elAccent'
-import { adjectiveCases } from './elNominals'
+import { adjectiveCases, nominatives } from './elNominals'
 import { imperfectStem, passiveStems, regularAorist, withoutAugment } from './elVerbStems'
 
 const STEM_STRESSED = 'ω εις ει ουμε ετε ουν ουνε'
@@ -36,7 +36,8 @@ const passivePerfective = (stem: string): string[] => [
 
 /** A few short verbs drop the vowel of their endings: λέω, λες, λέμε. */
 const SHORT = 'ω ς ει με τε νε ν'
-const isShortVerb = (first: string): boolean => /^(?:λέ|τρώ|κλαί|καί|φταί|πά|φά|σπά|σκά|φυλά)ω$|ακούω$/.test(first)
+const isShortVerb = (first: string): boolean =>
+  /^(?:λέ|τρώ|κλαί|καί|φταί|πά|φά|σπά|σκά|φυλά)ω$|ακούω$/.test(first)
 
 function subjunctiveForms(first: string): string[] {
   if (isShortVerb(first)) return joinAll(first.slice(0, -1), SHORT)
@@ -45,11 +46,16 @@ function subjunctiveForms(first: string): string[] {
 }
 
 const participles = (stem: string): string[] =>
-  adjectiveCases(`${withoutAccent(stem)}ένος`).flat(2)
+  adjectiveCases(`${withoutAccent(stem).replace(/([γμ])\1μ$/, '$1μ')}ένος`)
+    .flatMap(nominatives)
+    .flat()
 
 function deponentPerfective(aorist: string): string[] {
   const stem = withoutAccent(aorist).slice(0, -3)
-  const sigmatic = stem.replace(/χ[τθ]$/, 'ξ').replace(/(?:φ[τθ]|υτ)$/, 'ψ').replace(/σ?[τθ]$/, 'σ')
+  const sigmatic = stem
+    .replace(/χ[τθ]$/, 'ξ')
+    .replace(/(?:φ[τθ]|υτ)$/, 'ψ')
+    .replace(/σ?[τθ]$/, 'σ')
   const participle = sigmatic.replace(/ξ$/, 'γμ').replace(/σ$/, stem.endsWith('στ') ? 'σμ' : 'μ')
   const hasParticiple = participle.endsWith('μ')
   return [
@@ -67,9 +73,15 @@ function activePerfective(verb: string, aorist: string, given?: string): string[
   const keepsStem = vowelsOf(aorist).length < 3 || aorist.endsWith('ηκα')
   const [passives, perfects] = passiveStems(stem, verb)
   const forms = [
-    ...pastForms(aoristStem, keepsStem || given ? aoristStem : plain),
+    ...pastForms(
+      aoristStem,
+      keepsStem || given ? aoristStem.replace(/^έ(?=.*[αεηιουω])/, '') : plain,
+    ),
     ...subjunctiveForms(subjunctive),
-    ...passives.flatMap((passive) => [...joinRecessive(passive, 'ηκα ηκε ηκαν'), ...joinAll(passive, 'ώ εί ούν')]),
+    ...passives.flatMap((passive) => [
+      ...joinRecessive(passive, 'ηκα ηκε ηκαν'),
+      ...joinAll(passive, 'ώ εί ούν'),
+    ]),
     ...perfects.flatMap(participles),
   ]
   if (!subjunctive.endsWith('ώ') && vowelsOf(stem).length > 0) {
@@ -108,7 +120,11 @@ export function conjugate(headword: string, parts: readonly string[], isClassA: 
   }
   if (!aorist) return forms
   if (aorist.endsWith('ην'))
-    return [...forms, ...joinAll(aorist.slice(0, -2), 'ην ης η ησαν'), ...subjunctiveForms(subjunctive ?? headword)]
+    return [
+      ...forms,
+      ...joinAll(aorist.slice(0, -2), 'ην ης η ησαν'),
+      ...subjunctiveForms(subjunctive ?? headword),
+    ]
   const isDeponent = headword.endsWith('μαι') && aorist.endsWith('ηκα') && !subjunctive
   return [
     ...forms,

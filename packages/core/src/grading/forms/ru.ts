@@ -52,7 +52,12 @@ function ownCases(adjective: string): Cases {
 }
 
 /** Adjectives agree with the first noun, and whatever follows that noun stays as it is. */
-function nounPhraseForms(phrase: string, classes: string[], gender?: string, plurals: string[] = []): string[] {
+function nounPhraseForms(
+  phrase: string,
+  classes: string[],
+  gender?: string,
+  plurals: string[] = [],
+): string[] {
   const words = phrase.split(' ')
   const isAdjective = (word: string): boolean =>
     ADJECTIVE_ENDING.test(word) && !/(?:[нтвл]ие|арий)$/.test(word.replace(/^(?:лет|зим)н/, ''))
@@ -61,7 +66,11 @@ function nounPhraseForms(phrase: string, classes: string[], gender?: string, plu
   if (classes.includes('fixed') && head === 0) return []
   const headCases = classes.includes('adj')
     ? ownCases(noun)
-    : nounCases(noun, gender ?? genderByEnding(noun), plurals.map((plural) => plural.split(' ')[head] ?? plural))
+    : nounCases(
+        noun,
+        gender ?? genderByEnding(noun),
+        plurals.map((plural) => plural.split(' ')[head] ?? plural),
+      )
   const columns = [...words.slice(0, head).map(ownCases), headCases]
   return headCases.flatMap((_, slot) =>
     columns
@@ -81,7 +90,9 @@ function nounForms(word: Inflectable): WordForms {
     cited: feminines,
     other: [
       ...nounPhraseForms(word.term, classes, trait(word, 'g')[0], trait(word, 'pl')),
-      ...feminines.flatMap((feminine) => nounPhraseForms(feminine, /ая$/.test(feminine) ? ['adj'] : [])),
+      ...feminines.flatMap((feminine) =>
+        nounPhraseForms(feminine, /ая$/.test(feminine) ? ['adj'] : []),
+      ),
     ],
   }
 }
@@ -90,7 +101,9 @@ function nounForms(word: Inflectable): WordForms {
 function gradedForms(adjective: string): string[] {
   if (/(?:[сц]кий|ской|[нщш]ий)$/.test(adjective)) return []
   const stem = adjective.slice(0, -2)
-  const masculine = /(?:[её]нн|ванн)$/.test(stem) ? stem.slice(0, -1) : withFleetingVowel(stem.replace(/[йь]н$|([^аеёиоуыэюяьй])н$/, '$1ен'))
+  const masculine = /(?:[её]нн|ванн)$/.test(stem)
+    ? stem.slice(0, -1)
+    : withFleetingVowel(stem.replace(/[йь]н$|([^аеёиоуыэюяьй])н$/, '$1ен'))
   const participial = /[аеё]нн$/.test(stem) ? joinAll(masculine.replace(/ён$/, 'ен'), 'а о ы') : []
   const comparative = /[гкх]$/.test(stem) ? [] : [`${stem}ее`]
   const neuter = /[жчш]$/.test(stem) ? 'е' : 'о'
@@ -118,9 +131,9 @@ function adjectiveForms({ term, pos }: Inflectable): WordForms {
  */
 export function inflectRussian(word: Inflectable): WordForms {
   const { term, pos } = word
-  if (pos === 'verb') return verbForms(word)
   if (pos === 'noun' || pos === 'counter') return nounForms(word)
   if (trait(word, 'class').includes('fixed')) return { cited: [], other: [] }
+  if (pos === 'verb') return verbForms(word)
   if (pos === 'number' && /[тм]ь$/.test(term))
     return { cited: [], other: joinAll(term.slice(0, -1), 'и ью') }
   if (pos === 'number' && /(?:он|ард|ча|ль|на)$/.test(term)) return nounForms(word)

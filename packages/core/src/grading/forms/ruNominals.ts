@@ -16,7 +16,8 @@ export const ADJECTIVE_ENDING = /(?:[ыио]й|ая|яя|[ое]е|[ыи]е)$/
 export function adjectiveCases(adjective: string): [Cases, Cases, Cases] {
   const stem = adjective.slice(0, -2)
   const isSoft = /[^гкхжшчщ](?:ий|яя|ее|ие)$/.test(adjective)
-  const o = isSoft || /[жшчщ](?:ий|ее)$|щ..$/.test(adjective) ? 'е' : 'о'
+  // After a hushing sound the о needs the stress, which only these stems give it.
+  const o = isSoft || (/[жшчщц]$/.test(stem) && !/(?:больш|чуж)$/.test(stem)) ? 'е' : 'о'
   const [y, a, u] = isSoft ? ['и', 'яя', 'юю'] : ['ы', 'ая', 'ую']
   const own = adjective.endsWith('й') ? adjective.slice(-2) : `${y}й`
   const plural = `${y}е ${y}х ${y}м ${y}е/${y}х ${y}ми ${y}х`
@@ -29,8 +30,8 @@ export function adjectiveCases(adjective: string): [Cases, Cases, Cases] {
 
 /** Puts in the vowel that parts a stem's last two consonants where no ending follows. */
 export function withFleetingVowel(stem: string): string {
-  if (/ь[кмцб]$|йк$/.test(stem)) return `${stem.slice(0, -2)}е${stem.slice(-1)}`
-  if (/(?:нн|йн|лнц|шц)$/.test(stem)) return stem
+  if (/ь[кмц]$|дьб$|йк$/.test(stem)) return `${stem.slice(0, -2)}е${stem.slice(-1)}`
+  if (/(?:нн|йн|йц|лн|лнц|шц)$/.test(stem)) return stem
   if (/[жшч]к$/.test(stem)) return `${stem.slice(0, -1)}ек`
   if (/[^аеёиоуыэюя]к$|[кх][нл]$/.test(stem)) return `${stem.slice(0, -1)}о${stem.slice(-1)}`
   return stem.replace(/ь(н)$|([^аеёиоуыэюялр])(н|ц)$/, '$2е$1$3').replace(/сл$/, 'сел')
@@ -42,7 +43,7 @@ function masculineStem(noun: string, plural?: string): string {
   const short = full.replace(/л[её](.)$/, 'ль$1').replace(/([аеиоу])е(ц)$/, '$1й$2')
   const dropped = short === full ? full.replace(/[оеё](.)$/, '$1') : short
   if (plural === undefined || plural === 'none' || plural[0] !== noun[0])
-    return /(?:[оё]к|ец)$/.test(noun) && syllableCount(noun) > 1 ? dropped : full
+    return /(?:[оё]к|чек|ец)$/.test(noun) && syllableCount(noun) > 1 ? dropped : full
   if (/[оё]нок$/.test(noun)) return dropped
   if (plural.endsWith('ьи')) return plural.slice(0, -1)
   if (noun.endsWith('ок') && !plural.endsWith('ки')) return dropped
@@ -91,7 +92,8 @@ function genitivePlural(noun: string, plural: string, gender: string): string[] 
   if (/[аеиоуыюя].я$/.test(noun)) return [`${stem}ь`]
   if (noun.endsWith('ня')) return [stem.replace(/ь?н$/, 'ен')]
   // A noun without a singular may be of either kind: часов, but ножниц.
-  if (gender === 'pl') return [withFleetingVowel(stem), ...joinAll(stem, /[лт]и$/.test(plural) ? 'ей' : 'ов')]
+  if (gender === 'pl')
+    return [withFleetingVowel(stem), ...joinAll(stem, /[лт]и$/.test(plural) ? 'ей' : 'ов')]
   if (/[аяоеё]$/.test(noun)) return [withFleetingVowel(stem)]
   return joinAll(stem, stem.endsWith('ц') ? 'ов ев' : /[рдт]и$/.test(plural) ? 'ей' : 'ов')
 }
@@ -115,8 +117,12 @@ export function genderByEnding(noun: string): string {
 export function nounCases(noun: string, gender: string, plurals: string[]): Cases {
   const [plural, genitive] = plurals
   const none: Cases = [[], [], [], [], [], []]
-  if (gender === 'pl') return [...none, ...pluralCases(noun.replace(/а$/, 'ы'), noun, gender, genitive)]
+  if (gender === 'pl')
+    return [...none, ...pluralCases(noun.replace(/а$/, 'ы'), noun, gender, genitive)]
   const singular = singularCases(noun, gender, plural)
   if (plural === 'none') return [...singular, ...none]
-  return [...singular, ...pluralCases(noun, plural ?? regularPlural(noun, gender), gender, genitive)]
+  return [
+    ...singular,
+    ...pluralCases(noun, plural ?? regularPlural(noun, gender), gender, genitive),
+  ]
 }

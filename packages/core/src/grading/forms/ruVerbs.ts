@@ -21,7 +21,7 @@ function otherPersons({ first, second }: VerbStems): string[] {
 
 /** The stress decides between купи and брось, and a term is stored without it. */
 const SOFT_IMPERATIVE =
-  /(?:брос|став|готов|ответ|встрет|отмет|замет|вер|позвол|прав|знаком|трат|жар|бав|плач|пряч|реж|маж|буд|сяд|стан|ден|лез|трон|вес|мер|спор|знач|наруш|уничтож|обнаруж|глад|крас|сып|множ|хмур|ссор|увол|велич|обид|нрав|здрав|охот|двин|шир|мел|низ|слаб|сигнал|веч|щур|граб|нуд|выс|реч|удар|беспеч)$/
+  /(?:брос|став|готов|ответ|встрет|отмет|замет|вер|позвол|прав|знаком|трат|жар|бав|плач|пряч|реж|маж|^(?:за|при)?буд|сяд|стан|ден|лез|трон|вес|мер|спор|знач|наруш|уничтож|обнаруж|глад|крас|сып|множ|хмур|ссор|увол|велич|обид|нрав|здрав|охот|двин|шир|мел|низ|близ|цел|доточ|слаб|сигнал|веч|щур|граб|нуд|выс|реч|удар|беспеч)$/
 
 function imperatives({ first, second, imperative }: VerbStems): string[] {
   if (/(?:виж|хоч|мог|слыш)у$/.test(first)) return []
@@ -39,6 +39,9 @@ function passiveStems(infinitive: string, { first, second }: VerbStems): string[
   const base = infinitive.slice(0, -2)
   if (/(?:ну|ы|о|взя|нача|де)$/.test(base) || /(?:ью|му)$/.test(first)) return [`${base}т`]
   if (/[ая]$/.test(base)) return [`${base}н`]
+  // Bookish roots keep their д: повреждён.
+  if (/(?:вре|су|бе|бо|твер|упре|ну|ро)дить$/.test(infinitive))
+    return joinAll(`${first.slice(0, -1)}д`, 'ен ён')
   if (second.endsWith('ишь')) return joinAll(first.slice(0, -1), 'ен ён')
   return /[^еи]..$|[^т]ь$|ти$|сть$/.test(infinitive) ? [`${second.slice(0, -2)}н`] : []
 }
@@ -57,13 +60,19 @@ export function conjugate(verb: string, aspect: string): string[] {
   const [masculine, feminine] = stems.past
   const finite = [stems.first, stems.second, ...persons, masculine, ...imperatives(stems)]
   finite.push(...joinAll(feminine.slice(0, -1), 'а о и'))
-  const pastStem = /[аеиоуыя]л$/.test(masculine) && !/(?:ти|честь)$/.test(infinitive) ? `${masculine.slice(0, -1)}в` : masculine
+  const pastStem =
+    /[аеиоуыя]л$/.test(masculine) && !/(?:ти|честь)$/.test(infinitive)
+      ? `${masculine.slice(0, -1)}в`
+      : masculine
   const participles = pastStem.endsWith('л') ? [] : declined(`${pastStem}ший`)
   const they = persons[3] ?? ''
   if (aspect !== 'pf') {
     participles.push(...declined(`${they.slice(0, -1)}щий`))
-    const gerundStem = /авать$/.test(infinitive) ? infinitive.slice(0, -3) : stems.second.slice(0, -3)
-    if (syllableCount(gerundStem) > 0 && !NO_GERUND.test(infinitive)) finite.push(join(gerundStem, 'я'))
+    const gerundStem = /авать$/.test(infinitive)
+      ? infinitive.slice(0, -2)
+      : stems.second.slice(0, -3)
+    if (syllableCount(gerundStem) > 0 && !NO_GERUND.test(infinitive))
+      finite.push(join(gerundStem, 'я'))
   }
   if (aspect !== 'ipf') {
     if (pastStem.endsWith('в')) finite.push(isReflexive ? `${pastStem}ши` : pastStem)
