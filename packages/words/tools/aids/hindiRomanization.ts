@@ -15,7 +15,7 @@ const VOWELS = pairs(
 )
 /** A nasal vowel. It folds to the n that people type: nahīṅ, nahin. */
 const NASAL = 'ṅ'
-const AKSHARA = /((?:[क-ह]़?्)*[क-ह]़?्?)?([अ-औा-ौ])?([ँं])?(ः)?/gu
+const AKSHARA = /((?:[क-ह]़?्)*[क-ह]़?्?)?([अ-औ]|[ा-ौ])?([ँं])?(ः)?/gu
 
 /** Parts of compounds and doubled stems, which are said as words of their own. */
 const PREFIX =

@@ -8,7 +8,7 @@ const FULL_VOWELS: Record<string, string> = {
   'े': 'ए',
   'ो': 'ओ',
 }
-const FINAL_VOWEL = /[आ-औा-ौ]$/
+const FINAL_VOWEL = /(?:[आ-औ]|[ा-ौ])$/
 
 /** Past participles: masculine, plural and feminine. */
 const IRREGULAR_PASTS: Record<string, [string, string, string]> = {
