@@ -46,7 +46,12 @@ module.exports = {
     './plugins/withBackupRules',
     [
       'expo-splash-screen',
-      { image: './assets/logo.png', imageWidth: 120, backgroundColor: palettes.light.page, dark: { backgroundColor: palettes.dark.page } },
+      {
+        image: './assets/logo.png',
+        imageWidth: 120,
+        backgroundColor: palettes.light.page,
+        dark: { backgroundColor: palettes.dark.page },
+      },
     ],
   ],
   experiments: { typedRoutes: true },

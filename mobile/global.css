@@ -95,17 +95,29 @@
   }
 
   @keyframes pop {
-    0% { transform: scale(0.8); }
-    50% { transform: scale(1.06); }
+    0% {
+      transform: scale(0.8);
+    }
+    50% {
+      transform: scale(1.06);
+    }
   }
 
   @keyframes shake {
-    25% { transform: translateX(-5px); }
-    50% { transform: translateX(5px); }
-    75% { transform: translateX(-3px); }
+    25% {
+      transform: translateX(-5px);
+    }
+    50% {
+      transform: translateX(5px);
+    }
+    75% {
+      transform: translateX(-3px);
+    }
   }
 
   @keyframes rise {
-    0% { transform: translateY(12px); }
+    0% {
+      transform: translateY(12px);
+    }
   }
 }

@@ -22,11 +22,17 @@ module.exports = {
       }),
   ],
   theme: {
-    colors: { ...mapValues(palettes.light, (_, role) => `var(--color-${role})`), transparent: 'transparent' },
+    colors: {
+      ...mapValues(palettes.light, (_, role) => `var(--color-${role})`),
+      transparent: 'transparent',
+    },
     borderRadius: mapValues(radii, (radius) => `${radius}px`),
     // Type is in rem and space in px: larger text must not push the margins out as well.
     fontSize: mapValues(typeScale, (sizes) => sizes.map((size) => `${size / 16}rem`)),
     spacing: Object.fromEntries(steps.map((step) => [step, `${step * SPACE_STEP}px`])),
-    extend: { maxWidth: { column: `${COLUMN_WIDTH}px` }, transitionDuration: mapValues(motionMs, (ms) => `${ms}ms`) },
+    extend: {
+      maxWidth: { column: `${COLUMN_WIDTH}px` },
+      transitionDuration: mapValues(motionMs, (ms) => `${ms}ms`),
+    },
   },
 }

@@ -4,12 +4,36 @@ import { palettes } from '@vocab/theme'
 import { findChromium } from './chromium'
 
 const ICONS = [
-  { path: 'assets/icon.png', size: 1024, scale: 1.1, radius: 0, fill: palettes.light['primary-bright'] },
+  {
+    path: 'assets/icon.png',
+    size: 1024,
+    scale: 1.1,
+    radius: 0,
+    fill: palettes.light['primary-bright'],
+  },
   // Android crops its icon to the middle two thirds, and fills the rest itself.
   { path: 'assets/adaptive-icon.png', size: 1024, scale: 0.75, radius: 0, fill: 'transparent' },
-  { path: 'assets/logo.png', size: 360, scale: 1.2, radius: 24, fill: palettes.light['primary-bright'] },
-  { path: 'public/icon-192.png', size: 192, scale: 1, radius: 0, fill: palettes.light['primary-bright'] },
-  { path: 'public/icon-512.png', size: 512, scale: 1, radius: 0, fill: palettes.light['primary-bright'] },
+  {
+    path: 'assets/logo.png',
+    size: 360,
+    scale: 1.2,
+    radius: 24,
+    fill: palettes.light['primary-bright'],
+  },
+  {
+    path: 'public/icon-192.png',
+    size: 192,
+    scale: 1,
+    radius: 0,
+    fill: palettes.light['primary-bright'],
+  },
+  {
+    path: 'public/icon-512.png',
+    size: 512,
+    scale: 1,
+    radius: 0,
+    fill: palettes.light['primary-bright'],
+  },
 ]
 
 async function drawIcons(): Promise<void> {

@@ -30,7 +30,10 @@ async function writeRules(config) {
   const dir = path.join(config.modRequest.platformProjectRoot, 'app/src/main/res/xml')
   await mkdir(dir, { recursive: true })
   for (const [name, xml] of Object.values(RULES)) {
-    await writeFile(path.join(dir, `${name}.xml`), `<?xml version="1.0" encoding="utf-8"?>\n${xml}\n`)
+    await writeFile(
+      path.join(dir, `${name}.xml`),
+      `<?xml version="1.0" encoding="utf-8"?>\n${xml}\n`,
+    )
   }
   return config
 }

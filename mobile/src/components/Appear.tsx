@@ -10,7 +10,10 @@ export interface AppearProps {
 
 function transformOf(motion: AppearProps['motion'], time: Animated.Value): object {
   const through = (...outputRange: number[]): Animated.AnimatedInterpolation<number> =>
-    time.interpolate({ inputRange: outputRange.map((_, n) => n / (outputRange.length - 1)), outputRange })
+    time.interpolate({
+      inputRange: outputRange.map((_, n) => n / (outputRange.length - 1)),
+      outputRange,
+    })
   if (motion === 'pop') return { transform: [{ scale: through(0.8, 1.06, 1) }] }
   if (motion === 'rise') return { transform: [{ translateY: through(12, 0) }] }
   return { transform: [{ translateX: through(0, -5, 5, -3, 0) }] }
@@ -30,6 +33,8 @@ export function Appear({ motion, children }: AppearProps): ReactElement {
     return () => animation.stop()
   }, [isReduced, motion, time])
   return (
-    <Animated.View style={[{ maxWidth: '100%' }, transformOf(motion, time)]}>{children}</Animated.View>
+    <Animated.View style={[{ maxWidth: '100%' }, transformOf(motion, time)]}>
+      {children}
+    </Animated.View>
   )
 }

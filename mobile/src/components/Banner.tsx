@@ -31,7 +31,15 @@ export function Banner(props: BannerProps): ReactElement {
               {eyebrow}
             </Label>
           )}
-          <Label kind="title" color="on-fill" role="heading" aria-level={1} testID={titleTestID} fits={title} margins={BESIDE_THE_TITLE}>
+          <Label
+            kind="title"
+            color="on-fill"
+            role="heading"
+            aria-level={1}
+            testID={titleTestID}
+            fits={title}
+            margins={BESIDE_THE_TITLE}
+          >
             {title}
           </Label>
           {subtitle !== undefined && (

@@ -27,7 +27,13 @@ export function BarChart({ bars, inWords, testID }: BarChartProps): ReactElement
       </Label>
     )
   return (
-    <Box accessible role="img" aria-label={inWords} testID={testID} className="min-h-20 flex-row items-end gap-0.5">
+    <Box
+      accessible
+      role="img"
+      aria-label={inWords}
+      testID={testID}
+      className="min-h-20 flex-row items-end gap-0.5"
+    >
       {bars.map(({ value, isToday, captions }, index) => (
         <Box key={index} className="flex-1 items-center gap-1">
           {caption(captions?.[0])}

@@ -21,7 +21,11 @@ interface IconProps {
 }
 
 /** Decoration only: whatever holds an icon carries the label. */
-export const Icon = memo(function Icon({ name, color = 'ink', size = 16 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  color = 'ink',
+  size = 16,
+}: IconProps): ReactElement {
   const mirrored = useWriting().dir === 'rtl' && POINTS_FORWARD_OR_BACK.includes(name)
   return <Glyph name={name} color={color} size={size} mirrored={mirrored} />
 })

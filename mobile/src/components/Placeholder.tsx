@@ -43,8 +43,15 @@ export function Placeholder({
 export function Waiting({ label }: { label: string }): ReactElement {
   return (
     <Box className="flex-1 items-center justify-center gap-3 bg-page">
-      <ActivityIndicator accessible accessibilityLabel={label} size="large" color={usePalette()['primary-bright']} />
-      <Label aria-hidden color="ink-soft">{label}</Label>
+      <ActivityIndicator
+        accessible
+        accessibilityLabel={label}
+        size="large"
+        color={usePalette()['primary-bright']}
+      />
+      <Label aria-hidden color="ink-soft">
+        {label}
+      </Label>
     </Box>
   )
 }

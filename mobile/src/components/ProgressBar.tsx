@@ -30,7 +30,14 @@ export const ProgressBar = memo(function ProgressBar(props: ProgressBarProps): R
       aria-valuenow={value}
       className={`h-3 flex-row overflow-hidden rounded-pill ${onFill ? 'bg-primary-edge' : 'bg-line'}`}
     >
-      {stretch(value, onFill ? 'rounded-pill bg-on-fill' : begun ? 'bg-primary-bright' : 'rounded-pill bg-primary-bright')}
+      {stretch(
+        value,
+        onFill
+          ? 'rounded-pill bg-on-fill'
+          : begun
+            ? 'bg-primary-bright'
+            : 'rounded-pill bg-primary-bright',
+      )}
       {begun > 0 && stretch(begun, 'bg-select-bright')}
     </Box>
   )

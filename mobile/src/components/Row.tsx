@@ -26,7 +26,9 @@ export function Row(props: RowProps): ReactElement {
       </Box>
       <Box className="flex-1">
         <Box className="flex-row flex-wrap items-center gap-x-2">
-          <Label kind="strong" fits={title} margins={BESIDE_THE_TITLE}>{title}</Label>
+          <Label kind="strong" fits={title} margins={BESIDE_THE_TITLE}>
+            {title}
+          </Label>
           {badge}
         </Box>
         {detail !== undefined && (

@@ -25,13 +25,11 @@ export function Stepper({ testID, shownValue, less, more, onStep }: StepperProps
         onPress={() => onStep(-1)}
         {...less}
       />
-      <LiveRegion says={shownValue}><Label
-        kind="heading"
-        testID={`${testID}-value`}
-        className="min-w-10 px-1 text-center"
-      >
-        {shownValue}
-      </Label></LiveRegion>
+      <LiveRegion says={shownValue}>
+        <Label kind="heading" testID={`${testID}-value`} className="min-w-10 px-1 text-center">
+          {shownValue}
+        </Label>
+      </LiveRegion>
       <Button
         square
         instant

@@ -17,7 +17,11 @@ export interface PressGuard {
 export function createPressGuard(onChange?: (held: Hold | null) => void): PressGuard {
   const holds = new Set<{ what: Hold }>()
   const strongest = (): Hold | null =>
-    [...holds].some(({ what }) => what === 'everything') ? 'everything' : holds.size > 0 ? 'buttons' : null
+    [...holds].some(({ what }) => what === 'everything')
+      ? 'everything'
+      : holds.size > 0
+        ? 'buttons'
+        : null
   return {
     hold(what, ms = HOLD_MS) {
       const hold = { what }

@@ -38,5 +38,7 @@ export function Span(all: PrimitiveProps): ReactElement {
   } = all
   const clamp = numberOfLines ? 'line-clamp-2' : ''
   const unscaled = maxFontSizeMultiplier ? 'unscaled' : ''
-  return <span data-testid={testID} className={`span ${clamp} ${unscaled} ${className}`} {...props} />
+  return (
+    <span data-testid={testID} className={`span ${clamp} ${unscaled} ${className}`} {...props} />
+  )
 }

@@ -12,7 +12,10 @@ export const useTranslator = create<Translator>(() => createTranslator('en', eng
 const wanted = createStore<LangCode>(() => 'en')
 
 export const fetchCatalogue = (lang: LangCode): Promise<Record<string, string> | null> =>
-  CATALOGUES[lang]().then(({ default: catalogue }) => catalogue, () => null)
+  CATALOGUES[lang]().then(
+    ({ default: catalogue }) => catalogue,
+    () => null,
+  )
 
 /** If the catalogue cannot be fetched, the interface stays in the language that it has. */
 export async function switchInterfaceTo(lang: LangCode): Promise<void> {

@@ -18,7 +18,9 @@ export interface Translator {
 
 /** iOS ignores a locale's `-u-nu-latn`, and gives Arabic its own digits and separator. */
 const withWesternDigits = (text: string): string =>
-  text.replace(/[\u0660-\u0669]/g, (digit) => String(digit.charCodeAt(0) - 0x660)).replace(/\u066C/g, ',')
+  text
+    .replace(/[\u0660-\u0669]/g, (digit) => String(digit.charCodeAt(0) - 0x660))
+    .replace(/\u066C/g, ',')
 
 const DATE_STYLES = {
   day: { day: 'numeric', month: 'short' },
@@ -59,7 +61,9 @@ export function createTranslator(lang: LangCode, catalogue: Record<string, strin
     const format = dateFormats.get(style) ?? new Intl.DateTimeFormat(locale, DATE_STYLES[style])
     dateFormats.set(style, format)
     // Without a time, a date would be read as UTC and could show as the day before.
-    return withWesternDigits(format.format(new Date(when.includes('T') ? when : `${when}T12:00:00`)))
+    return withWesternDigits(
+      format.format(new Date(when.includes('T') ? when : `${when}T12:00:00`)),
+    )
   }
 
   return {

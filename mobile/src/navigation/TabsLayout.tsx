@@ -51,5 +51,10 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
 
 export function TabsLayout(): ReactElement {
   const sceneStyle = { backgroundColor: usePalette().page }
-  return <Tabs screenOptions={{ headerShown: false, sceneStyle }} tabBar={(props) => <TabBar {...props} />} />
+  return (
+    <Tabs
+      screenOptions={{ headerShown: false, sceneStyle }}
+      tabBar={(props) => <TabBar {...props} />}
+    />
+  )
 }

@@ -30,7 +30,10 @@ export function useStartUp(): boolean {
     void hideAsync()
     // Firefox asks the learner, so this waits until there is something to keep.
     if (targetLang) stores.storage.askToPersist?.()
-    const timer = setTimeout(() => catchUpInBackground(stores).then(keepOfflineCopy), PREFETCH_DELAY_MS)
+    const timer = setTimeout(
+      () => catchUpInBackground(stores).then(keepOfflineCopy),
+      PREFETCH_DELAY_MS,
+    )
     return () => clearTimeout(timer)
   }, [stores, isReady, nativeLang, targetLang])
 

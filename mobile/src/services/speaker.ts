@@ -23,10 +23,14 @@ export function bestVoice(voices: Voice[], lang: LangCode): Voice | null {
   const local = voices.filter(isOnDevice)
   for (const code of [...codes, lang]) {
     const exact = local.filter((voice) => codeOf(voice) === code)
-    const regional = codes.includes(code) ? local.filter((v) => codeOf(v).startsWith(`${code}-`)) : []
+    const regional = codes.includes(code)
+      ? local.filter((v) => codeOf(v).startsWith(`${code}-`))
+      : []
     // eSpeak names its novelty variants with a plus, and Apple files its own under `speech.synthesis`.
     const fitting = [...exact, ...regional]
-    const voice = fitting.find(({ identifier }) => !/\+|speech\.synthesis|eloquence/.test(identifier))
+    const voice = fitting.find(
+      ({ identifier }) => !/\+|speech\.synthesis|eloquence/.test(identifier),
+    )
     if (fitting[0]) return voice ?? fitting[0]
   }
   return null

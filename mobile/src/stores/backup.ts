@@ -1,11 +1,26 @@
 import { isSamePair, localDate, NO_STREAK, streakOn } from '@vocab/core'
 import type { PickedFile } from '@/services/backupFiles'
 import { integer, isObject, isTime } from '@/services/storage/checks'
-import { NewerFormatError, parseRecord, readTableRecord, tableRecord } from '@/services/storage/format'
+import {
+  NewerFormatError,
+  parseRecord,
+  readTableRecord,
+  tableRecord,
+} from '@/services/storage/format'
 import { ONLY, type Changes, type Entries, type Table } from '@/services/storage/table'
 import { ACCOUNT_TABLES } from './account/accountTables'
 import type { Stores } from './createStores'
-import { ACTIVITY, CURSOR, MARKS, MEMORIES, PLAN, PROFILE, PROGRESS_TABLES, STREAK, type Profile } from './tables'
+import {
+  ACTIVITY,
+  CURSOR,
+  MARKS,
+  MEMORIES,
+  PLAN,
+  PROFILE,
+  PROGRESS_TABLES,
+  STREAK,
+  type Profile,
+} from './tables'
 
 // docs/storage.md describes the file.
 const FORMAT = 'vocabulary-flashcard-practice-backup'
@@ -29,7 +44,8 @@ export interface Holdings {
   hasPausedSession: boolean
 }
 
-const entriesOf = <T>(tables: Changes, { name }: Table<T>): Entries<T> => (tables[name] ?? {}) as Entries<T>
+const entriesOf = <T>(tables: Changes, { name }: Table<T>): Entries<T> =>
+  (tables[name] ?? {}) as Entries<T>
 
 const readTables = ({ saved }: Stores, tables: Table<unknown>[]): Changes =>
   Object.fromEntries(
@@ -46,7 +62,8 @@ const withUser = (tables: Changes, userId: string | null): Changes => ({
 export const progressOnDevice = (stores: Stores): Changes => readTables(stores, PROGRESS_TABLES)
 
 /** With the time of day, since iOS does not write over a file of the same name. */
-export const backupFileName = ({ clock }: Stores): string => `vocabulary-backup-${localDate(clock.now())}-${clock.now().toTimeString().slice(0, 8).replace(/:/g, "")}.json`
+export const backupFileName = ({ clock }: Stores): string =>
+  `vocabulary-backup-${localDate(clock.now())}-${clock.now().toTimeString().slice(0, 8).replace(/:/g, '')}.json`
 
 export function writeBackup(stores: Stores): string {
   stores.practice.flushDraft()
@@ -56,7 +73,12 @@ export function writeBackup(stores: Stores): string {
     tableRecord(table, entriesOf(progress, table)),
   ])
   const savedAt = stores.clock.now().toISOString()
-  return JSON.stringify({ format: FORMAT, version: VERSION, savedAt, tables: Object.fromEntries(records) })
+  return JSON.stringify({
+    format: FORMAT,
+    version: VERSION,
+    savedAt,
+    tables: Object.fromEntries(records),
+  })
 }
 
 function readBackup(text: string): Backup | BackupRefusal {
@@ -96,7 +118,10 @@ export async function openBackup(file: PickedFile): Promise<Backup | BackupRefus
 /** All or nothing. The device keeps its own sign-in and Premium. */
 export async function restoreBackup(stores: Stores, { tables }: Backup): Promise<void> {
   const userId = stores.saved.readEntry(PROFILE)?.userId ?? null
-  await stores.saved.replaceAll({ ...withUser(tables, userId), ...readTables(stores, ACCOUNT_TABLES) })
+  await stores.saved.replaceAll({
+    ...withUser(tables, userId),
+    ...readTables(stores, ACCOUNT_TABLES),
+  })
 }
 
 export function holdingsOf(tables: Changes, today: string): Holdings {
@@ -110,7 +135,8 @@ export function holdingsOf(tables: Changes, today: string): Holdings {
     met: everyEntry(MEMORIES).length,
     known: marks.filter(({ known }) => known).length,
     favorites: marks.filter(({ favorite }) => favorite).length,
-    streak: streakOn(today, entriesOf(tables, STREAK)[ONLY] ?? NO_STREAK, (day) => log[day]).current,
+    streak: streakOn(today, entriesOf(tables, STREAK)[ONLY] ?? NO_STREAK, (day) => log[day])
+      .current,
     hasPausedSession: status !== undefined && status !== 'completed',
   }
 }

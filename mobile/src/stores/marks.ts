@@ -16,7 +16,11 @@ export function useMarkedWords(pool: Pool, mark: 'known' | 'favorite'): Word[] {
   return useMemo(() => pool.words.filter(({ id }) => marks[id]?.[mark]), [pool, marks, mark])
 }
 
-export function setFavorite({ saved, clock }: Stores, word: Marked, favorite: boolean): Promise<void> {
+export function setFavorite(
+  { saved, clock }: Stores,
+  word: Marked,
+  favorite: boolean,
+): Promise<void> {
   const mark = changedMark(saved.readEntry(MARKS[word.lang], word.id), { favorite }, clock.now())
   return saved.save([put(MARKS[word.lang], mark, word.id)])
 }

@@ -34,7 +34,11 @@ export function createPoolStore(saved: SavedStore, practice: PracticeStore): Poo
   return {
     state,
     async missingLanguages({ nativeLang, targetLang }) {
-      const missing = (lang: LangCode): Promise<LangCode[]> => loadBundle(lang).then(() => [], () => [lang])
+      const missing = (lang: LangCode): Promise<LangCode[]> =>
+        loadBundle(lang).then(
+          () => [],
+          () => [lang],
+        )
       return (await Promise.all([nativeLang, targetLang].map(missing))).flat()
     },
     async ensureLoaded() {

@@ -1,4 +1,11 @@
-import { availableWords, NO_FILTER, openPartOf, type Word, type WordFilter, type WordMark } from '@vocab/core'
+import {
+  availableWords,
+  NO_FILTER,
+  openPartOf,
+  type Word,
+  type WordFilter,
+  type WordMark,
+} from '@vocab/core'
 import { planToday, USUAL_DAILY_GOAL, type Memories, type Today } from '@vocab/core/review'
 import type { Pool } from '@vocab/words'
 import { useMemo } from 'react'

@@ -14,4 +14,9 @@ interface SpeechState {
 export type SpeechStore = StoreApi<SpeechState>
 
 export const createSpeechStore = (): SpeechStore =>
-  createStore<SpeechState>(() => ({ voices: {}, hasScreenReader: false, failedWordId: null, stop: null }))
+  createStore<SpeechState>(() => ({
+    voices: {},
+    hasScreenReader: false,
+    failedWordId: null,
+    stop: null,
+  }))

@@ -11,7 +11,7 @@ import { useSaved, useStores } from './useStores'
 export function useTableInView<T>(table: Table<T>): Entries<T> {
   const { saved } = useStores()
   const isFocused = useIsFocused()
-  const live = useSaved(({ contents }) => (isFocused ? entriesIn(contents, table) : null))
+  const live = useSaved(({ contents }) => (isFocused ? entriesIn<T>(contents, table) : null))
   const [lastSeen, setLastSeen] = useState(() => saved.readTable(table))
   if (live && live !== lastSeen) setLastSeen(live)
   return live ?? lastSeen

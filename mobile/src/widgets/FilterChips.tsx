@@ -36,7 +36,12 @@ interface FilterChipProps {
   onLocked?: () => void
 }
 
-function FilterChip({ subject, allOpen, onLocked = openPaywall, ...chip }: FilterChipProps): ReactElement {
+function FilterChip({
+  subject,
+  allOpen,
+  onLocked = openPaywall,
+  ...chip
+}: FilterChipProps): ReactElement {
   const { t } = useTranslator()
   if (isUnlocked(subject, allOpen)) return <Chip {...chip} />
   const label = t('common.locked', { name: chip.label })
@@ -47,13 +52,17 @@ export function LevelChips<F extends WordFilter>(props: FilterProps<F>): ReactEl
   const { filter, onChange, allOpen, onLocked, testPrefix = '' } = props
   const { t } = useTranslator()
   return (
-    <Section title={t('filter.levels')} hint={t(allOpen ? 'filter.noneMeansAll' : 'filter.levelsHint')}>
+    <Section
+      title={t('filter.levels')}
+      hint={t(allOpen ? 'filter.noneMeansAll' : 'filter.levelsHint')}
+    >
       <Wrap>
         {LEVELS.map((level) => (
           <FilterChip
             key={level}
             subject={level}
-            allOpen={allOpen} onLocked={onLocked}
+            allOpen={allOpen}
+            onLocked={onLocked}
             label={level}
             className="min-w-[30%] grow"
             testID={`${testPrefix}level-${level}`}
@@ -75,7 +84,8 @@ export function CategoryChips<F extends WordFilter>(
     <FilterChip
       key={category.id}
       subject={category}
-      allOpen={allOpen} onLocked={onLocked}
+      allOpen={allOpen}
+      onLocked={onLocked}
       label={category.premium ? category.name : t(`topic.${category.id as Topic}`)}
       testID={`${testPrefix}category-${category.id}`}
       selected={filter.categoryIds.includes(category.id)}

@@ -92,7 +92,12 @@ export function PairFooter(props: PairFooterProps): ReactElement {
           </Label>
         )}
       </LiveRegion>
-      <Button label={t('common.continue')} testID={testID} disabled={!pair} onPress={() => pair && onContinue(pair)} />
+      <Button
+        label={t('common.continue')}
+        testID={testID}
+        disabled={!pair}
+        onPress={() => pair && onContinue(pair)}
+      />
     </Box>
   )
 }

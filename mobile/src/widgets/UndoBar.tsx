@@ -22,7 +22,13 @@ export function useUndoOffer(): UndoOffer | null {
 }
 
 /** Offers to undo Mark known, or else a Reset. */
-export function UndoBar({ actionOnly, knownOnly }: { actionOnly?: boolean; knownOnly?: boolean }): ReactElement | null {
+export function UndoBar({
+  actionOnly,
+  knownOnly,
+}: {
+  actionOnly?: boolean
+  knownOnly?: boolean
+}): ReactElement | null {
   const { t } = useTranslator()
   const { practice } = useStores()
   const offer = useUndoOffer()

@@ -54,10 +54,19 @@ function Grammar({ word }: { word: Word }): ReactElement {
       {grammarNotesOf(word).map(([kind, value]) =>
         kind === 'gender' || kind === 'aspect' ? (
           <Label key={kind} kind="note" color="ink-soft" testID="shown-grammar">
-            {value.split(', ').map((code) => t(`grammar.${kind}.${code}` as MessageKey)).join(', ')}
+            {value
+              .split(', ')
+              .map((code) => t(`grammar.${kind}.${code}` as MessageKey))
+              .join(', ')}
           </Label>
         ) : (
-          <Label key={kind} kind="note" color="ink-soft" testID="shown-grammar" className="text-center">
+          <Label
+            key={kind}
+            kind="note"
+            color="ink-soft"
+            testID="shown-grammar"
+            className="text-center"
+          >
             {`${t(`grammar.${kind}`)} `}
             <Label kind="note" writing={WRITINGS[word.lang]}>
               {value}
@@ -88,7 +97,9 @@ export function WordAnswer(props: WordAnswerProps): ReactElement {
   return (
     <Box className={`max-w-full shrink ${atStart ? 'items-start' : 'items-center'}`}>
       <Box className="max-w-full flex-row items-center">
-        <Box className={`shrink flex-row flex-wrap items-baseline gap-x-2.5 ${atStart ? '' : 'justify-center'}`}>
+        <Box
+          className={`shrink flex-row flex-wrap items-baseline gap-x-2.5 ${atStart ? '' : 'justify-center'}`}
+        >
           <Label
             kind={kind}
             color={color}
@@ -131,12 +142,22 @@ interface WordExampleProps {
 export function WordExample({ word, isSmall }: WordExampleProps): ReactElement {
   return (
     <Box className="max-w-full items-center">
-      <Label kind={isSmall ? 'note' : 'body'} writing={WRITINGS[word.lang]} testID="shown-example" className="text-center">
+      <Label
+        kind={isSmall ? 'note' : 'body'}
+        writing={WRITINGS[word.lang]}
+        testID="shown-example"
+        className="text-center"
+      >
         {word.example}
       </Label>
-        <Label kind={isSmall ? 'fine' : 'note'} color="ink-soft" testID="prompt-example" className="text-center">
-          {word.promptExample}
-        </Label>
+      <Label
+        kind={isSmall ? 'fine' : 'note'}
+        color="ink-soft"
+        testID="prompt-example"
+        className="text-center"
+      >
+        {word.promptExample}
+      </Label>
     </Box>
   )
 }

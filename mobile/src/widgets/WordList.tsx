@@ -23,7 +23,13 @@ interface WordListProps extends Pick<
 const SCROLLING_BUFFER = 400
 const KEEP_TOP = { disabled: true }
 
-export function WordList({ words, pool, removal, selection, ...list }: WordListProps): ReactElement {
+export function WordList({
+  words,
+  pool,
+  removal,
+  selection,
+  ...list
+}: WordListProps): ReactElement {
   const premium = usePremium()
   // Each search key redraws every row, so rows out of view are drawn only once this list scrolls.
   const [scrolled, setScrolled] = useState<readonly Word[]>()

@@ -58,12 +58,20 @@ export function WordRow({ word, pool, premium, action, selection }: WordRowProps
       className={`min-h-[72px] flex-row items-center gap-2 rounded-md border-2 px-3 py-2 active:opacity-60 ${TONES[isSelected ? 'select' : 'plain'].box} ${action ? 'flex-1' : 'mx-4 mb-2'}`}
     >
       {isSelected !== undefined && (
-        <Box className={`h-6 w-6 items-center justify-center rounded-pill border-2 ${isSelected ? 'border-select bg-select' : 'border-outline bg-surface'}`}>
+        <Box
+          className={`h-6 w-6 items-center justify-center rounded-pill border-2 ${isSelected ? 'border-select bg-select' : 'border-outline bg-surface'}`}
+        >
           {isSelected && <Icon name="check" color="on-fill" size={12} />}
         </Box>
       )}
       <Box className="flex-1 items-start">
-        <Label kind="strong" writing={WRITINGS[word.lang]} testID="word-term" fits={word.term} margins={150}>
+        <Label
+          kind="strong"
+          writing={WRITINGS[word.lang]}
+          testID="word-term"
+          fits={word.term}
+          margins={150}
+        >
           {word.term}
         </Label>
         {unlocked ? (

@@ -17,7 +17,8 @@ export function createChunk<Module>(fetchModule: () => Promise<Module>): Chunk<M
     use: useChunk,
     async load() {
       const loaded = useChunk.getState().loaded ?? (await fetchModule().catch(() => undefined))
-      if (loaded !== useChunk.getState().loaded || !loaded) useChunk.setState({ loaded, failed: !loaded })
+      if (loaded !== useChunk.getState().loaded || !loaded)
+        useChunk.setState({ loaded, failed: !loaded })
       return loaded
     },
   }

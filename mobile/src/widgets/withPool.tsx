@@ -20,7 +20,14 @@ export function withPool(Screen: ComponentType<PoolProps>): ComponentType {
     const { pool, failed } = usePool()
     useEffect(() => void (pool || words.ensureLoaded()), [words, pool, profile])
     if (pool && profile) return <Screen pool={pool} profile={profile} />
-    if (failed) return <DeadEnd title={t('words.loadFailed')} message={t('words.loadFailedHint')} onRetry={words.ensureLoaded} />
+    if (failed)
+      return (
+        <DeadEnd
+          title={t('words.loadFailed')}
+          message={t('words.loadFailedHint')}
+          onRetry={words.ensureLoaded}
+        />
+      )
     return <Waiting label={t('common.loading')} />
   }
 }

@@ -46,7 +46,8 @@ const daysSinceActive = ({ lastActiveDate }: Streak, today: string): number =>
 export function extendStreak(streak: Streak, today: string, logOn: LogLookup): Streak {
   const gap = daysSinceActive(streak, today)
   if (gap <= 0 && gap >= -MAX_DAYS_BACK_BY_TRAVEL) return streak
-  const current = 1 + Math.max(gap === 1 ? streak.current : 0, runEndingOn(addDays(today, -1), logOn))
+  const current =
+    1 + Math.max(gap === 1 ? streak.current : 0, runEndingOn(addDays(today, -1), logOn))
   return { current, best: Math.max(streak.best, current), lastActiveDate: today }
 }
 

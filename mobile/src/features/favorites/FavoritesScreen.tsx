@@ -51,12 +51,13 @@ function Favorites({ pool }: PoolProps): ReactElement {
         }}
         ListHeaderComponent={<Box className="h-4" />}
         ListEmptyComponent={
-          <Placeholder
-            icon="star"
-            title={t('favorites.empty')}
-            message={t('favorites.emptyHint')}
-          >
-            <Button tone="plain" label={t('words.title')} testID="find-words" onPress={() => router.dismissTo('/words')} />
+          <Placeholder icon="star" title={t('favorites.empty')} message={t('favorites.emptyHint')}>
+            <Button
+              tone="plain"
+              label={t('words.title')}
+              testID="find-words"
+              onPress={() => router.dismissTo('/words')}
+            />
           </Placeholder>
         }
       />

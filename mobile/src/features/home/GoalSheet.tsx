@@ -12,7 +12,13 @@ import { CategoryChips, LevelChips } from '@/widgets/FilterChips'
 import { GoalPicker } from '@/widgets/GoalPicker'
 import { openPaywall } from '@/widgets/leave'
 
-export function GoalSheet({ standing, onClose }: { standing: Standing; onClose(): void }): ReactElement {
+export function GoalSheet({
+  standing,
+  onClose,
+}: {
+  standing: Standing
+  onClose(): void
+}): ReactElement {
   const { t } = useTranslator()
   const { saved } = useStores()
   const { pool, premium } = standing

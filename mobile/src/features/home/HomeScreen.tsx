@@ -26,7 +26,13 @@ function Home({ profile, pool }: { profile: Profile; pool: Pool | null }): React
       <TodayCard profile={profile} standing={standing} today={today} />
       {failed && !pool && (
         <Notice message={t('words.loadFailed')}>
-          <Button small tone="plain" label={t('common.retry')} testID="retry" onPress={words.ensureLoaded} />
+          <Button
+            small
+            tone="plain"
+            label={t('common.retry')}
+            testID="retry"
+            onPress={words.ensureLoaded}
+          />
         </Notice>
       )}
       <Shortcuts />

@@ -7,7 +7,9 @@ import { usePractice } from '@/stores/useStores'
 
 export function LastSessionCard(): ReactElement | null {
   const { t } = useTranslator()
-  const count = usePractice(({ session }) => session?.status === 'completed' ? session.plannedIds.length : 0)
+  const count = usePractice(({ session }) =>
+    session?.status === 'completed' ? session.plannedIds.length : 0,
+  )
   if (count === 0) return null
   return (
     <Card tight>

@@ -26,7 +26,14 @@ const STAGE_DOTS = { learned: 'bg-primary-bright', learning: 'bg-select-bright',
 const totalOf = (counts: StageCounts): number => counts.new + counts.learning + counts.learned
 
 function StageBar({ label, ...counts }: StageCounts & { label: string }): ReactElement {
-  return <ProgressBar label={label} value={counts.learned} begun={counts.learning} max={totalOf(counts)} />
+  return (
+    <ProgressBar
+      label={label}
+      value={counts.learned}
+      begun={counts.learning}
+      max={totalOf(counts)}
+    />
+  )
 }
 
 function LevelProgress({ level, ...counts }: StageCounts & { level: string }): ReactElement {
@@ -56,7 +63,10 @@ const TopicCard = memo(function TopicCard(props: StageCounts & { topic: Topic })
   const { t } = useTranslator()
   const name = t(`topic.${topic}`)
   const { box, ink } = TOPIC_TONES[TOPICS.indexOf(topic) % TOPIC_TONES.length] ?? TONES.select
-  const met = t('home.topicProgress', { met: counts.learning + counts.learned, total: totalOf(counts) })
+  const met = t('home.topicProgress', {
+    met: counts.learning + counts.learned,
+    total: totalOf(counts),
+  })
   return (
     <Touch
       testID={`topic-${topic}`}
@@ -67,7 +77,9 @@ const TopicCard = memo(function TopicCard(props: StageCounts & { topic: Topic })
         <Icon name={TOPIC_ICONS[topic]} color={ink} size={22} />
       </Box>
       <Box className="flex-1 gap-1">
-        <Label kind="strong" fits={name} margins={130}>{name}</Label>
+        <Label kind="strong" fits={name} margins={130}>
+          {name}
+        </Label>
         <Box aria-hidden>
           <StageBar label={name} {...counts} />
         </Box>
@@ -80,7 +92,11 @@ const TopicCard = memo(function TopicCard(props: StageCounts & { topic: Topic })
 })
 
 /** How far the learner is with each open level and each topic. */
-export const PoolProgress = memo(function PoolProgress({ standing }: { standing: Standing }): ReactElement {
+export const PoolProgress = memo(function PoolProgress({
+  standing,
+}: {
+  standing: Standing
+}): ReactElement {
   const { t } = useTranslator()
   const groups = useMemo(() => {
     const open = standing.pool.words.filter((word) => isUnlocked(word, standing.premium))

@@ -15,10 +15,30 @@ export const Shortcuts = memo(function Shortcuts(): ReactElement {
   const small = { square: true, tone: 'plain' } as const
   return (
     <Box className="flex-row flex-wrap justify-between gap-2">
-      <Button small tone="plain" icon="plus" className="grow" label={t('home.newSession')} testID="new-session" onPress={() => router.push('/setup')} />
+      <Button
+        small
+        tone="plain"
+        icon="plus"
+        className="grow"
+        label={t('home.newSession')}
+        testID="new-session"
+        onPress={() => router.push('/setup')}
+      />
       <Box className="grow flex-row justify-between gap-1">
-        <Button {...small} icon="book-open" label={t('words.title')} testID="open-words" onPress={() => router.navigate('/words')} />
-        <Button {...small} icon="chart-simple" label={t('tab.statistics')} testID="open-statistics" onPress={() => router.navigate('/statistics')} />
+        <Button
+          {...small}
+          icon="book-open"
+          label={t('words.title')}
+          testID="open-words"
+          onPress={() => router.navigate('/words')}
+        />
+        <Button
+          {...small}
+          icon="chart-simple"
+          label={t('tab.statistics')}
+          testID="open-statistics"
+          onPress={() => router.navigate('/statistics')}
+        />
         <Box>
           <Button
             {...small}
@@ -29,7 +49,13 @@ export const Shortcuts = memo(function Shortcuts(): ReactElement {
           />
           {!hasFavorites && <LockBadge />}
         </Box>
-        <Button {...small} icon="gear" label={t('tab.settings')} testID="open-settings" onPress={() => router.navigate('/settings')} />
+        <Button
+          {...small}
+          icon="gear"
+          label={t('tab.settings')}
+          testID="open-settings"
+          onPress={() => router.navigate('/settings')}
+        />
       </Box>
     </Box>
   )

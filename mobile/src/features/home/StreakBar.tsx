@@ -21,7 +21,11 @@ export function StreakBar({ today }: { today: Today | null }): ReactElement {
       </Box>
       {today && (
         <Box className="max-w-full flex-row items-center gap-1.5">
-          <Icon name={isDone ? 'circle-check' : 'bullseye'} color={isDone ? 'primary-ink' : 'select-edge'} size={18} />
+          <Icon
+            name={isDone ? 'circle-check' : 'bullseye'}
+            color={isDone ? 'primary-ink' : 'select-edge'}
+            size={18}
+          />
           <Label kind="strong" testID="today">
             {isDone ? t('home.todayDone') : t('home.today', dayProgress(today))}
           </Label>

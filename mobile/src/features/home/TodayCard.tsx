@@ -56,7 +56,9 @@ export function TodayCard({ profile, standing, today }: TodayCardProps): ReactEl
   function start(): void {
     isStartWanted.current = today === null
     if (!today) return
-    void beginSession(stores, [...today.reviews, ...today.newWords]).then(() => router.push('/practice'))
+    void beginSession(stores, [...today.reviews, ...today.newWords]).then(() =>
+      router.push('/practice'),
+    )
   }
   useEffect(() => void (isStartWanted.current && today && start()))
 
@@ -78,18 +80,44 @@ export function TodayCard({ profile, standing, today }: TodayCardProps): ReactEl
       title={title}
       titleTestID="today-title"
     >
-      <ProgressBar onFill label={t(paused ? 'practice.progress' : 'today.title')} value={done} max={total} />
+      <ProgressBar
+        onFill
+        label={t(paused ? 'practice.progress' : 'today.title')}
+        value={done}
+        max={total}
+      />
       <Box className="flex-row items-center justify-end gap-2">
         {paused ? (
-          <Button {...main} label={t('home.resume')} testID="resume-session" onPress={() => router.push('/practice')} />
+          <Button
+            {...main}
+            label={t('home.resume')}
+            testID="resume-session"
+            onPress={() => router.push('/practice')}
+          />
         ) : today?.isExtra ? (
-          round !== '' && <Button {...main} label={t('today.more', { round })} testID="more-today" onPress={start} />
+          round !== '' && (
+            <Button
+              {...main}
+              label={t('today.more', { round })}
+              testID="more-today"
+              onPress={start}
+            />
+          )
         ) : (
           <Button {...main} label={t('today.start')} testID="start-today" onPress={start} />
         )}
-        <Button square tone="onBanner" icon="sliders" label={t('today.choices')} testID="today-choices" onPress={() => setChoosing(true)} />
+        <Button
+          square
+          tone="onBanner"
+          icon="sliders"
+          label={t('today.choices')}
+          testID="today-choices"
+          onPress={() => setChoosing(true)}
+        />
       </Box>
-      {isChoosing && standing && <GoalSheet standing={standing} onClose={() => setChoosing(false)} />}
+      {isChoosing && standing && (
+        <GoalSheet standing={standing} onClose={() => setChoosing(false)} />
+      )}
     </Banner>
   )
 }

@@ -29,7 +29,9 @@ export function OnboardingScreen(): ReactElement {
 
   return (
     <Page fixed testID="onboarding">
-      <ScrollView contentContainerClassName={isRoomy ? 'grow gap-4 p-4' : 'grow justify-around px-1'}>
+      <ScrollView
+        contentContainerClassName={isRoomy ? 'grow gap-4 p-4' : 'grow justify-around px-1'}
+      >
         {isRoomy && <Brand />}
         {height >= MIN_HEIGHT_FOR_BANNER ? (
           <Banner icon="pen" title={t('onboarding.title')} subtitle={t('onboarding.subtitle')} />

@@ -31,7 +31,13 @@ export function FlashcardTurn(props: TurnProps): ReactElement {
     <TurnFrame {...props} room={room} onLayout={onLayout} card={card}>
       <Box className="flex-row gap-2">
         {turn.awaitsJudgement && (
-          <Button tone="plain" className="flex-1" label={t('practice.notYet')} testID="not-yet" onPress={judge(false)} />
+          <Button
+            tone="plain"
+            className="flex-1"
+            label={t('practice.notYet')}
+            testID="not-yet"
+            onPress={judge(false)}
+          />
         )}
         <Button ref={mainButton} className="flex-1" {...main} />
       </Box>

@@ -23,7 +23,9 @@ export function LockedSession({ lockedIds, hasFreeWords }: LockedSessionProps): 
       <Placeholder
         icon="lock"
         title={t('practice.lockedTitle')}
-        message={hasFreeWords ? t('practice.lockedWords', { count: locked.size }) : t('practice.lockedAll')}
+        message={
+          hasFreeWords ? t('practice.lockedWords', { count: locked.size }) : t('practice.lockedAll')
+        }
       >
         <Button
           label={t(isUnconfirmed ? 'paywall.unconfirmed' : 'practice.renew')}

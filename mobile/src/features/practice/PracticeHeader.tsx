@@ -14,7 +14,10 @@ import { LockBadge } from '@/widgets/LockBadge'
 import { UndoBar, useUndoOffer } from '@/widgets/UndoBar'
 import type { TurnPartProps } from './turnProps'
 
-const FavoriteButton = memo(function FavoriteButton(props: { word: Word; premium: boolean }): ReactElement {
+const FavoriteButton = memo(function FavoriteButton(props: {
+  word: Word
+  premium: boolean
+}): ReactElement {
   const { word, premium } = props
   const { t } = useTranslator()
   const stores = useStores()
@@ -62,9 +65,23 @@ export function PracticeHeader(props: TurnPartProps): ReactElement {
   const exit = useCallback(() => practice.send({ type: 'pause' }).then(goHome), [practice])
   return (
     <Box className={`flex-row items-center ${room.isCramped ? 'gap-1' : 'gap-2'}`}>
-      <Button square tone="plain" icon="xmark" label={t('practice.exit')} testID="exit-session" onPress={exit} />
+      <Button
+        square
+        tone="plain"
+        icon="xmark"
+        label={t('practice.exit')}
+        testID="exit-session"
+        onPress={exit}
+      />
       <Box className="flex-1 gap-0.5 px-0.5">
-        <Label kind="caption" color="ink-soft" role="heading" aria-level={1} testID="progress" className="text-center">
+        <Label
+          kind="caption"
+          color="ink-soft"
+          role="heading"
+          aria-level={1}
+          testID="progress"
+          className="text-center"
+        >
           {t('common.fraction', { done: position, total })}
         </Label>
         <ProgressBar label={t('practice.progress')} value={done} max={total} />

@@ -39,7 +39,12 @@ interface PracticeLayoutProps {
   premium: boolean
 }
 
-export function PracticeLayout({ turn, grade, hearing, premium }: PracticeLayoutProps): ReactElement {
+export function PracticeLayout({
+  turn,
+  grade,
+  hearing,
+  premium,
+}: PracticeLayoutProps): ReactElement {
   const stores = useStores()
   const { place, word } = turn
   const [menuOpen, setMenuOpen] = useState(false)

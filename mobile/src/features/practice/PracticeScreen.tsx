@@ -26,7 +26,10 @@ function Practice({ pool }: PoolProps): ReactElement {
   const state = usePractice((all) => all)
   const { session, finished } = state
   const premium = usePremium()
-  const hearing = useHearing(pool.lang, finished?.wordId ?? (session ? askedWordId(session) : undefined))
+  const hearing = useHearing(
+    pool.lang,
+    finished?.wordId ?? (session ? askedWordId(session) : undefined),
+  )
   const { canHear } = hearing
   const grade = useMemo(() => graderFor(stores, pool), [stores, pool])
   const turn = useMemo(

@@ -17,7 +17,9 @@ const LONG_PROMPT = 14
 function TurnTag({ kind, isNew }: { kind: TurnKind; isNew: boolean }): ReactElement {
   const { t } = useTranslator()
   if (kind === 'secondLook') {
-    return <Tag tone="amber" icon="arrows-rotate" label={t('turn.secondLook')} testID="second-look" />
+    return (
+      <Tag tone="amber" icon="arrows-rotate" label={t('turn.secondLook')} testID="second-look" />
+    )
   }
   const mode: Mode = kind === 'flashcard' || kind === 'quiz' ? kind : 'writing'
   return (
@@ -47,7 +49,13 @@ export function PromptCard({ turn, room, toggleMenu, children }: PromptCardProps
   const tag = <TurnTag kind={turn.kind} isNew={turn.isNew && !isCompact} />
   const text = showsPrompt ? word.prompt : t('turn.listenTitle')
   const isLong = text.length > LONG_PROMPT
-  const kind = isCramped ? (isLong ? 'strong' : 'heading') : isCompact || isLong ? 'title' : 'display'
+  const kind = isCramped
+    ? isLong
+      ? 'strong'
+      : 'heading'
+    : isCompact || isLong
+      ? 'title'
+      : 'display'
 
   const prompt = (
     <LiveRegion
@@ -73,9 +81,15 @@ export function PromptCard({ turn, room, toggleMenu, children }: PromptCardProps
 
   return (
     <Card tight className="flex-1">
-      <Box className={`flex-row items-center justify-between gap-x-2 ${isCompact ? '' : 'min-h-11 flex-wrap'}`}>
+      <Box
+        className={`flex-row items-center justify-between gap-x-2 ${isCompact ? '' : 'min-h-11 flex-wrap'}`}
+      >
         {isCompact ? prompt : tag}
-        {counter ? <RepCounter {...counter} isCompact={isCompact} onPress={toggleMenu} /> : isCompact && tag}
+        {counter ? (
+          <RepCounter {...counter} isCompact={isCompact} onPress={toggleMenu} />
+        ) : (
+          isCompact && tag
+        )}
       </Box>
       <ScrollView
         ref={scroller}
@@ -99,7 +113,9 @@ export function PromptCard({ turn, room, toggleMenu, children }: PromptCardProps
             {example}
           </Label>
         )}
-        <Box className={`justify-center ${isCompact ? 'grow' : room.dropsExample ? 'min-h-24' : 'min-h-56'}`}>
+        <Box
+          className={`justify-center ${isCompact ? 'grow' : room.dropsExample ? 'min-h-24' : 'min-h-56'}`}
+        >
           {children}
         </Box>
       </ScrollView>

@@ -22,7 +22,10 @@ export function RepCounter({ done, reps, isCompact, onPress }: RepCounterProps):
       onPress={onPress}
       className={`min-h-11 min-w-11 justify-center active:opacity-60 ${isCompact ? '-my-2' : ''}`}
     >
-      <LiveRegion says={text} className={isCompact ? 'items-center' : 'flex-row items-center gap-2'}>
+      <LiveRegion
+        says={text}
+        className={isCompact ? 'items-center' : 'flex-row items-center gap-2'}
+      >
         <Box className="flex-row gap-1">
           {Array.from({ length: reps }, (_, pip) => (
             <Box
@@ -32,7 +35,11 @@ export function RepCounter({ done, reps, isCompact, onPress }: RepCounterProps):
             />
           ))}
         </Box>
-        <Label kind={isCompact ? 'caption' : 'strong'} color={done === reps ? 'primary-ink' : 'ink'} testID="rep-counter">
+        <Label
+          kind={isCompact ? 'caption' : 'strong'}
+          color={done === reps ? 'primary-ink' : 'ink'}
+          testID="rep-counter"
+        >
           {text}
         </Label>
       </LiveRegion>

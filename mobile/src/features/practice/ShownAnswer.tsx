@@ -12,7 +12,9 @@ export function ShownAnswer({ turn, sound }: TurnProps): ReactElement {
   const says = [verdict?.message, showsWord && word.term].filter(Boolean).join(' ')
   return (
     <LiveRegion says={says} className="items-center gap-1">
-      {showsWord && <WordAnswer word={word} withGrammar onSay={sound.hasVoice ? sound.sayWord : undefined} />}
+      {showsWord && (
+        <WordAnswer word={word} withGrammar onSay={sound.hasVoice ? sound.sayWord : undefined} />
+      )}
       {verdict && <Verdict {...verdict} />}
       {showsWord && <WordExample word={word} />}
     </LiveRegion>

@@ -37,7 +37,10 @@ export function verdictOf({ t }: Translator, message: TurnMessage | null): Verdi
 export function Verdict({ kind, message }: VerdictProps): ReactElement {
   const { icon, color } = LOOKS[kind]
   return (
-    <Box testID={`verdict-${kind}`} className="max-w-full flex-row items-center justify-center gap-1.5">
+    <Box
+      testID={`verdict-${kind}`}
+      className="max-w-full flex-row items-center justify-center gap-1.5"
+    >
       <Icon name={icon} color={color} size={14} />
       <Label kind="note" color={color}>
         {message}

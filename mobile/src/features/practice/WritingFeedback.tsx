@@ -20,7 +20,12 @@ const OFFERS: Record<Offer, { label: MessageKey; testID: string }> = {
 }
 
 export function OfferButton(props: TurnProps & { className?: string }): ReactElement | null {
-  const { turn: { offer }, sound: { canHear }, press, className } = props
+  const {
+    turn: { offer },
+    sound: { canHear },
+    press,
+    className,
+  } = props
   const { t } = useTranslator()
   if (!offer) return null
   const type = offer === 'typo' || offer === 'synonym' ? 'takeBackMiss' : offer
@@ -55,7 +60,11 @@ export function WritingFeedback(props: TurnPartProps & { offersInside: boolean }
   const spelling = grade?.verdict === 'wrong' || grade?.verdict === 'lenient' ? grade : null
   const namedLetters = grade ? nameLetters(translator, grade, typed, word) : ''
   const isWordShown = showsWord || spelling !== null
-  const says = [verdict?.message, namedLetters, isWordShown && t('practice.rightAnswer', { answer: word.term })]
+  const says = [
+    verdict?.message,
+    namedLetters,
+    isWordShown && t('practice.rightAnswer', { answer: word.term }),
+  ]
   const onSay = sound.hasVoice ? sound.sayWord : undefined
   const answer = { word, kind: isCramped ? 'heading' : 'title', onSay } as const
   const isListening = !turn.showsPrompt || (!isWordShown && turn.speechCue !== null)
@@ -67,7 +76,12 @@ export function WritingFeedback(props: TurnPartProps & { offersInside: boolean }
         className={`max-w-full items-center ${isCompact ? 'flex-1' : 'gap-1'}`}
       >
         {spelling ? (
-          <MarkedSpelling {...answer} typed={typed} expected={spelling.expected} isMiss={spelling.verdict === 'wrong'} />
+          <MarkedSpelling
+            {...answer}
+            typed={typed}
+            expected={spelling.expected}
+            isMiss={spelling.verdict === 'wrong'}
+          />
         ) : (
           showsWord && (
             <Appear key={turn.place} motion={isFinished ? 'pop' : 'rise'}>
@@ -82,23 +96,43 @@ export function WritingFeedback(props: TurnPartProps & { offersInside: boolean }
         {!isWordShown && (letters !== null || isListening) && (
           <Box className="max-w-full flex-row flex-wrap items-center justify-center gap-x-3">
             {letters !== null && (
-              <Label kind={answer.kind} color="select-ink" writing={WRITINGS[word.lang]} fits={letters} testID="given-letters">
+              <Label
+                kind={answer.kind}
+                color="select-ink"
+                writing={WRITINGS[word.lang]}
+                fits={letters}
+                testID="given-letters"
+              >
                 {withSpacedBlanks(letters)}
               </Label>
             )}
             {turn.showsSound && <WordSound word={word} />}
             {onSay && (
-              <Button square tone="select" icon="volume-high" label={t('sound.say')} testID="say-word" onPress={onSay} />
+              <Button
+                square
+                tone="select"
+                icon="volume-high"
+                label={t('sound.say')}
+                testID="say-word"
+                onPress={onSay}
+              />
             )}
           </Box>
         )}
         {verdict && !(isCramped && turn.message === 'copyNew' && !isExplained) && (
-          <Appear key={`${turn.counter?.done} ${typed}`} motion={verdict.kind === 'wrong' ? 'shake' : 'pop'}>
+          <Appear
+            key={`${turn.counter?.done} ${typed}`}
+            motion={verdict.kind === 'wrong' ? 'shake' : 'pop'}
+          >
             <Verdict {...verdict} />
           </Appear>
         )}
         {namedLetters !== '' && (
-          <Label kind={isCramped ? 'strong' : 'heading'} testID="named-letters" className="text-center">
+          <Label
+            kind={isCramped ? 'strong' : 'heading'}
+            testID="named-letters"
+            className="text-center"
+          >
             {namedLetters}
           </Label>
         )}

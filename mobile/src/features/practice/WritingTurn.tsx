@@ -80,7 +80,9 @@ export function WritingTurn(props: TurnProps): ReactElement {
             ref={ref}
             {...fieldProps}
             label={t('practice.answer', { language: t(`language.${lang}`) })}
-            placeholder={t(lang === 'ja' || lang === 'zh' ? `turn.answerHint.${lang}` : 'practice.answerHint')}
+            placeholder={t(
+              lang === 'ja' || lang === 'zh' ? `turn.answerHint.${lang}` : 'practice.answerHint',
+            )}
             writing={WRITINGS[lang]}
             testID="answer-input"
             className="flex-1"

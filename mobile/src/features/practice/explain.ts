@@ -1,5 +1,11 @@
 import { hasAppKeys, MAX_ANSWER_LENGTH, type Word } from '@vocab/core'
-import { markDifference, type Grade, type Hint, type Retry, type Segment } from '@vocab/core/grading'
+import {
+  markDifference,
+  type Grade,
+  type Hint,
+  type Retry,
+  type Segment,
+} from '@vocab/core/grading'
 import type { Translator } from '@/i18n'
 
 const FAR_OFF: Grade['reason'][] = ['different', 'other_word', 'swapped']
@@ -26,12 +32,30 @@ const hintInWords = ({ t }: Translator, hint: Hint): string =>
     ? t('hint.length', { count: hint.letters })
     : t(`hint.${hint.kind}`, { text: hint.text })
 
-function explainRetry(translator: Translator, { reason, hint, meaning }: Retry, word: Word): string {
+function explainRetry(
+  translator: Translator,
+  { reason, hint, meaning }: Retry,
+  word: Word,
+): string {
   const { t } = translator
-  const values = { language: t(`language.${word.lang}`), limit: MAX_ANSWER_LENGTH, meaning: meaning ?? '' }
-  if (reason === 'other_form') return t(word.pos === 'verb' ? 'retry.verbForm' : word.pos === 'noun' ? 'retry.nounForm' : 'retry.other_form')
+  const values = {
+    language: t(`language.${word.lang}`),
+    limit: MAX_ANSWER_LENGTH,
+    meaning: meaning ?? '',
+  }
+  if (reason === 'other_form')
+    return t(
+      word.pos === 'verb'
+        ? 'retry.verbForm'
+        : word.pos === 'noun'
+          ? 'retry.nounForm'
+          : 'retry.other_form',
+    )
   if (reason === 'script' && hasAppKeys(word.lang)) return t('retry.scriptWithKeys', values)
-  const why = t(reason === 'other_sense' && meaning ? 'retry.otherMeaning' : `retry.${reason}`, values)
+  const why = t(
+    reason === 'other_sense' && meaning ? 'retry.otherMeaning' : `retry.${reason}`,
+    values,
+  )
   return hint ? `${why} ${hintInWords(translator, hint)}` : why
 }
 

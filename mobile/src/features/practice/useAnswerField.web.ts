@@ -30,7 +30,10 @@ export const useAnswerField: UseAnswerField = ({ initialText, onType, onTooLong 
     if (!ref.current) return
     const { isOpen, cutShortAt } = composition.current
     ref.current.value = text
-    composition.current = { isOpen: false, cutShortAt: isOpen && text === '' ? performance.now() : cutShortAt }
+    composition.current = {
+      isOpen: false,
+      cutShortAt: isOpen && text === '' ? performance.now() : cutShortAt,
+    }
     if (caret < text.length) ref.current.setSelectionRange(caret, caret)
     else if (text !== '') ref.current.scrollLeft = ref.current.dir === 'rtl' ? -1e6 : 1e6
   }, [])

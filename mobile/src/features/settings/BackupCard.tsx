@@ -4,7 +4,14 @@ import { Notice } from '@/components/Notice'
 import { Row } from '@/components/Row'
 import { useTranslator } from '@/i18n'
 import { backupFiles } from '@/services/backupFiles'
-import { backupFileName, MAX_BACKUP_MB, openBackup, restoreBackup, writeBackup, type Backup } from '@/stores/backup'
+import {
+  backupFileName,
+  MAX_BACKUP_MB,
+  openBackup,
+  restoreBackup,
+  writeBackup,
+  type Backup,
+} from '@/stores/backup'
 import { useStores } from '@/stores/useStores'
 import { fetchPair } from '@/widgets/fetchPair'
 import { RestoreSheet } from './RestoreSheet'
@@ -48,9 +55,22 @@ export function BackupCard(): ReactElement {
 
   return (
     <Card>
-      <Row icon="download" title={t('backup.save')} detail={t('backup.saveHint')} testID="save-backup" onPress={() => save().catch(() => complain(t('backup.saveFailed')))} />
-      <Row icon="upload" title={t('backup.restore')} testID="restore-backup" onPress={() => choose().catch(() => complain(t('backup.damaged')))} />
-      {report && <Notice {...report} testID={report.tone === 'good' ? 'backup-done' : 'backup-problem'} />}
+      <Row
+        icon="download"
+        title={t('backup.save')}
+        detail={t('backup.saveHint')}
+        testID="save-backup"
+        onPress={() => save().catch(() => complain(t('backup.saveFailed')))}
+      />
+      <Row
+        icon="upload"
+        title={t('backup.restore')}
+        testID="restore-backup"
+        onPress={() => choose().catch(() => complain(t('backup.damaged')))}
+      />
+      {report && (
+        <Notice {...report} testID={report.tone === 'good' ? 'backup-done' : 'backup-problem'} />
+      )}
       {chosen && (
         <RestoreSheet
           backup={chosen}

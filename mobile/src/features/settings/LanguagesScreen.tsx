@@ -25,7 +25,8 @@ export function LanguagesScreen(): ReactElement {
   const [targetLang, setTargetLang] = useState(profile?.targetLang)
   const [problem, setProblem] = useState<string | null>(null)
   const guard = useSessionGuard(
-    () => nativeLang && targetLang && chooseLanguages(stores, { nativeLang, targetLang }).then(goBack),
+    () =>
+      nativeLang && targetLang && chooseLanguages(stores, { nativeLang, targetLang }).then(goBack),
   )
   if (!profile || !isUnlocked('changeLanguages', premium)) return <Redirect href="/paywall" />
 

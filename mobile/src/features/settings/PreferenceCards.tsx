@@ -10,7 +10,14 @@ import type { Table } from '@/services/storage/table'
 import { usePremium } from '@/stores/account/premium'
 import { setDefaultReps, usePreference } from '@/stores/preferences'
 import { useHasVoice, useVoiceWatch } from '@/stores/speech'
-import { ASKS_FOR_ARTICLE, HIDES_ROMANIZATION, MUTED, STRICT_SPELLING, USES_APP_KEYS, type Profile } from '@/stores/tables'
+import {
+  ASKS_FOR_ARTICLE,
+  HIDES_ROMANIZATION,
+  MUTED,
+  STRICT_SPELLING,
+  USES_APP_KEYS,
+  type Profile,
+} from '@/stores/tables'
 import { useStores } from '@/stores/useStores'
 import { GoalPicker } from '@/widgets/GoalPicker'
 import { pairInWords } from '@/widgets/pairInWords'
@@ -52,7 +59,9 @@ interface StoredSwitchProps extends Omit<ComponentProps<typeof SwitchRow>, 'valu
 
 function StoredSwitch({ table, lang, inverted = false, ...row }: StoredSwitchProps): ReactElement {
   const [flag, setFlag] = usePreference(table, false, lang)
-  return <SwitchRow {...row} value={flag !== inverted} onChange={(on) => setFlag(on !== inverted)} />
+  return (
+    <SwitchRow {...row} value={flag !== inverted} onChange={(on) => setFlag(on !== inverted)} />
+  )
 }
 
 export function WritingCard({ lang }: { lang: LangCode }): ReactElement {
@@ -62,18 +71,51 @@ export function WritingCard({ lang }: { lang: LangCode }): ReactElement {
   const language = t(`language.${lang}`)
   return (
     <Card>
-      <StoredSwitch table={STRICT_SPELLING} lang={lang} icon="spell-check" title={t('settings.strict')} detail={t('settings.strictHint', { language })} testID="strict-spelling" />
+      <StoredSwitch
+        table={STRICT_SPELLING}
+        lang={lang}
+        icon="spell-check"
+        title={t('settings.strict')}
+        detail={t('settings.strictHint', { language })}
+        testID="strict-spelling"
+      />
       {hasGenderedArticles(lang) && (
-        <StoredSwitch table={ASKS_FOR_ARTICLE} lang={lang} icon="venus-mars" title={t('settings.article')} detail={t('settings.articleHint')} testID="ask-article" />
+        <StoredSwitch
+          table={ASKS_FOR_ARTICLE}
+          lang={lang}
+          icon="venus-mars"
+          title={t('settings.article')}
+          detail={t('settings.articleHint')}
+          testID="ask-article"
+        />
       )}
       {hasAppKeys(lang) && (
-        <StoredSwitch table={USES_APP_KEYS} lang={lang} icon="keyboard" title={t('keys.use')} testID="use-app-keys" />
+        <StoredSwitch
+          table={USES_APP_KEYS}
+          lang={lang}
+          icon="keyboard"
+          title={t('keys.use')}
+          testID="use-app-keys"
+        />
       )}
       {(hasAppKeys(lang) || lang === 'ja') && (
-        <StoredSwitch inverted table={HIDES_ROMANIZATION} icon="font" title={t('settings.romanization')} testID="show-romanization" />
+        <StoredSwitch
+          inverted
+          table={HIDES_ROMANIZATION}
+          icon="font"
+          title={t('settings.romanization')}
+          testID="show-romanization"
+        />
       )}
       {hasVoice ? (
-        <StoredSwitch inverted table={MUTED} icon="volume-high" title={t('sound.title')} detail={t('sound.hint')} testID="sound" />
+        <StoredSwitch
+          inverted
+          table={MUTED}
+          icon="volume-high"
+          title={t('sound.title')}
+          detail={t('sound.hint')}
+          testID="sound"
+        />
       ) : (
         <Notice tone="amber" testID="no-voice" message={t('sound.noVoice', { language })} />
       )}

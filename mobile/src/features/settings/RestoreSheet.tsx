@@ -8,7 +8,15 @@ import { holdingsOf, progressOnDevice, type Backup, type Holdings } from '@/stor
 import { useDate, useStores } from '@/stores/useStores'
 import { pairInWords } from '@/widgets/pairInWords'
 
-function HoldingsBox({ title, testID, holdings }: { title: string; testID: string; holdings: Holdings }): ReactElement {
+function HoldingsBox({
+  title,
+  testID,
+  holdings,
+}: {
+  title: string
+  testID: string
+  holdings: Holdings
+}): ReactElement {
   const translator = useTranslator()
   const { t, number } = translator
   const { profile, hasPausedSession, ...counts } = holdings
@@ -46,13 +54,31 @@ export function RestoreSheet({ backup, onClose, onConfirm }: RestoreSheetProps):
       onClose={onClose}
       footer={
         <>
-          <Button tone="danger" label={t('backup.confirm')} testID="confirm-restore" onPress={onConfirm} />
-          <Button tone="plain" label={t('common.cancel')} testID="cancel-restore" onPress={onClose} />
+          <Button
+            tone="danger"
+            label={t('backup.confirm')}
+            testID="confirm-restore"
+            onPress={onConfirm}
+          />
+          <Button
+            tone="plain"
+            label={t('common.cancel')}
+            testID="cancel-restore"
+            onPress={onClose}
+          />
         </>
       }
     >
-      <HoldingsBox title={t('backup.holds', { date: date(backup.savedAt, true) })} testID="backup-holds" holdings={holdingsOf(backup.tables, today)} />
-      <HoldingsBox title={t('backup.replaces')} testID="backup-replaces" holdings={holdingsOf(progressOnDevice(stores), today)} />
+      <HoldingsBox
+        title={t('backup.holds', { date: date(backup.savedAt, true) })}
+        testID="backup-holds"
+        holdings={holdingsOf(backup.tables, today)}
+      />
+      <HoldingsBox
+        title={t('backup.replaces')}
+        testID="backup-replaces"
+        holdings={holdingsOf(progressOnDevice(stores), today)}
+      />
       <Label kind="note" color="ink-soft">
         {t('backup.keeps')}
       </Label>

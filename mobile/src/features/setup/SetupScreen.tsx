@@ -84,7 +84,11 @@ function Setup({ pool, profile }: PoolProps): ReactElement {
       }
     >
       <Card>
-        <CountPicker count={count} available={words.length} onChange={(next) => change({ count: next })} />
+        <CountPicker
+          count={count}
+          available={words.length}
+          onChange={(next) => change({ count: next })}
+        />
       </Card>
       <Card>
         <Section title={t('setup.modes')}>

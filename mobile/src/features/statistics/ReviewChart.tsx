@@ -22,7 +22,10 @@ export function ReviewChart({ standing }: { standing: Standing }): ReactElement 
   const isEmpty = days.every(({ reviews }) => reviews === 0)
   return (
     <Card>
-      <Section title={t('statistics.reviews')} hint={isEmpty ? t('statistics.noReviews') : undefined} />
+      <Section
+        title={t('statistics.reviews')}
+        hint={isEmpty ? t('statistics.noReviews') : undefined}
+      />
       {!isEmpty && <BarChart bars={bars} inWords={inWords} testID="review-chart" />}
     </Card>
   )

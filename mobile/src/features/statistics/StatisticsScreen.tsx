@@ -24,7 +24,10 @@ function Statistics({ pool, profile }: PoolProps): ReactElement {
   const stores = useStores()
   const standing = useStanding(pool)
   const stages = useMemo(
-    () => standing.pool.words.filter(({ id }) => !standing.marks[id]?.known).map(({ id }) => stageOf(standing.memories[id])),
+    () =>
+      standing.pool.words
+        .filter(({ id }) => !standing.marks[id]?.known)
+        .map(({ id }) => stageOf(standing.memories[id])),
     [standing],
   )
 

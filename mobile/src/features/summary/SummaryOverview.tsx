@@ -22,14 +22,27 @@ const COUNTS = [
   ['lenient', 'amber-ink'],
 ] as const
 
-export function SummaryOverview({ summary, standing }: { summary: Summary; standing: Standing }): ReactElement {
+export function SummaryOverview({
+  summary,
+  standing,
+}: {
+  summary: Summary
+  standing: Standing
+}): ReactElement {
   const { t, number } = useTranslator()
   const streak = useStreak().current
-  const [, tomorrow] = forecastReviews(standing.openWords, standing.memories, { ...standing, days: 2 })
+  const [, tomorrow] = forecastReviews(standing.openWords, standing.memories, {
+    ...standing,
+    days: 2,
+  })
   return (
     <Box className="gap-4 p-4 pb-2">
       <Appear motion="rise">
-        <Banner icon="trophy" title={t('summary.title')} subtitle={streak > 0 ? t('home.streak', { count: streak }) : undefined} />
+        <Banner
+          icon="trophy"
+          title={t('summary.title')}
+          subtitle={streak > 0 ? t('home.streak', { count: streak }) : undefined}
+        />
       </Appear>
       <Card>
         <Wrap>
@@ -46,7 +59,9 @@ export function SummaryOverview({ summary, standing }: { summary: Summary; stand
         <Box className="flex-row items-center justify-center gap-2">
           <Icon name="calendar-day" color="select-ink" />
           <Label kind="note" color="select-ink" testID="summary-tomorrow">
-            {tomorrow?.reviews ? t('summary.tomorrow', { count: tomorrow.reviews }) : t('summary.noneTomorrow')}
+            {tomorrow?.reviews
+              ? t('summary.tomorrow', { count: tomorrow.reviews })
+              : t('summary.noneTomorrow')}
           </Label>
         </Box>
       </Card>

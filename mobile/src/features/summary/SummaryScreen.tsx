@@ -63,7 +63,12 @@ function Summary({ pool, session }: { pool: Pool; session: Session }): ReactElem
               onPress={goHome}
             />
             {toRepeat.length > 0 && (
-              <Button className="grow" label={t('summary.repeatMissed')} testID="repeat-missed" onPress={repeatMissed} />
+              <Button
+                className="grow"
+                label={t('summary.repeatMissed')}
+                testID="repeat-missed"
+                onPress={repeatMissed}
+              />
             )}
           </Wrap>
         </>

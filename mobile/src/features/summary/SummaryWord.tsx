@@ -22,7 +22,10 @@ export function SummaryWord({ list, word, session }: SummaryWordProps): ReactEle
   const { misses = [], forgiven } = session.notes[word.id] ?? {}
   const attempts = { missed: [...new Set(misses)], forgiven: forgiven ? [forgiven] : [], new: [] }
   return (
-    <Box testID={`${list}-word`} className="mx-4 mb-2 gap-0.5 rounded-md border-2 border-line bg-surface px-3 py-2">
+    <Box
+      testID={`${list}-word`}
+      className="mx-4 mb-2 gap-0.5 rounded-md border-2 border-line bg-surface px-3 py-2"
+    >
       <Box className="flex-row flex-wrap items-center justify-between gap-x-2">
         <WordAnswer word={word} kind="heading" color="ink" atStart />
         {list === 'missed' && <Tag tone={RESULT_TONES[result]} label={t(`summary.${result}`)} />}
@@ -35,7 +38,12 @@ export function SummaryWord({ list, word, session }: SummaryWordProps): ReactEle
           <Label kind="note" color="ink-soft">
             {t(session.wordModes[word.id] === 'quiz' ? 'summary.youChose' : 'summary.youTyped')}
           </Label>
-          <Label kind="note" color={list === 'missed' ? 'danger-ink' : 'amber-ink'} writing={WRITINGS[word.lang]} testID={`${list}-attempt`}>
+          <Label
+            kind="note"
+            color={list === 'missed' ? 'danger-ink' : 'amber-ink'}
+            writing={WRITINGS[word.lang]}
+            testID={`${list}-attempt`}
+          >
             {attempt}
           </Label>
         </Box>

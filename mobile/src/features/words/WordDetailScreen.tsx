@@ -55,7 +55,12 @@ function WordDetail({ word, pool }: { word: Word; pool: Pool }): ReactElement {
           <Tag label={t(`pos.${word.pos}`)} />
         </Wrap>
         <Box className="max-w-full items-center gap-2">
-          <WordAnswer word={word} color="ink" withGrammar onSay={hasVoice ? () => speakWord(stores, word) : undefined} />
+          <WordAnswer
+            word={word}
+            color="ink"
+            withGrammar
+            onSay={hasVoice ? () => speakWord(stores, word) : undefined}
+          />
           {hasVoice ? (
             <Touch
               testID="say-example"

@@ -97,7 +97,13 @@ function WordPool({ pool }: PoolProps): ReactElement {
             onPress={choosing.toggleChoosing}
           />
         </Box>
-        {wasRefused && <Notice tone="amber" testID="too-long" message={t('words.tooLong', { limit: MAX_ANSWER_LENGTH })} />}
+        {wasRefused && (
+          <Notice
+            tone="amber"
+            testID="too-long"
+            message={t('words.tooLong', { limit: MAX_ANSWER_LENGTH })}
+          />
+        )}
       </Box>
       <WordList
         ref={list}
@@ -119,7 +125,13 @@ function WordPool({ pool }: PoolProps): ReactElement {
           </Placeholder>
         }
       />
-      {selection ? <SelectionBar {...choosing} /> : <Box className="px-4"><UndoBar knownOnly /></Box>}
+      {selection ? (
+        <SelectionBar {...choosing} />
+      ) : (
+        <Box className="px-4">
+          <UndoBar knownOnly />
+        </Box>
+      )}
       {filtering && (
         <Sheet
           title={t('words.filters')}

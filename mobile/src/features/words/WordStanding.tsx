@@ -23,13 +23,19 @@ export function WordStanding({ word, isKnown }: { word: Word; isKnown: boolean }
     if (!memory) return t('word.notMet')
     if (isDue(memory, today)) return t('word.dueToday')
     if (memory.dueOn === addDays(today, 1)) return t('word.dueTomorrow')
-    return t('word.dueOn', { date: date(memory.dueOn, memory.dueOn.slice(0, 4) !== today.slice(0, 4)) })
+    return t('word.dueOn', {
+      date: date(memory.dueOn, memory.dueOn.slice(0, 4) !== today.slice(0, 4)),
+    })
   }
 
   return (
     <Card>
       <Box className="flex-row flex-wrap items-center gap-2">
-        <Tag tone={isKnown ? 'good' : TONES[stage]} label={t(isKnown ? 'word.known' : `stage.${stage}`)} testID="word-stage" />
+        <Tag
+          tone={isKnown ? 'good' : TONES[stage]}
+          label={t(isKnown ? 'word.known' : `stage.${stage}`)}
+          testID="word-stage"
+        />
         <Label kind="note" testID="word-returns">
           {whenItReturns()}
         </Label>

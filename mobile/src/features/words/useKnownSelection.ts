@@ -27,7 +27,10 @@ export function useKnownSelection(pool: Pool, listed: readonly Word[]): KnownSel
   const [selected, setSelected] = useState<ReadonlySet<string> | null>(null)
   const isChoosing = selected !== null
   const words = useMemo(
-    () => (isChoosing ? listed.filter((word) => isUnlocked(word, premium) && !marks[word.id]?.known) : listed),
+    () =>
+      isChoosing
+        ? listed.filter((word) => isUnlocked(word, premium) && !marks[word.id]?.known)
+        : listed,
     [isChoosing, listed, premium, marks],
   )
   const change = useCallback((ids: string[], isAdded: boolean) => {
@@ -35,7 +38,13 @@ export function useKnownSelection(pool: Pool, listed: readonly Word[]): KnownSel
     setSelected((all) => new Set([...(all ?? []), ...ids].filter((id) => !removed.has(id))))
   }, [])
   const selection = useMemo(
-    () => selected ? { has: (id: string) => selected.has(id), toggle: (id: string) => change([id], !selected.has(id)) } : undefined,
+    () =>
+      selected
+        ? {
+            has: (id: string) => selected.has(id),
+            toggle: (id: string) => change([id], !selected.has(id)),
+          }
+        : undefined,
     [selected, change],
   )
   const isAllSelected = isChoosing && words.length > 0 && words.every(({ id }) => selected.has(id))
@@ -45,7 +54,11 @@ export function useKnownSelection(pool: Pool, listed: readonly Word[]): KnownSel
     count: selected?.size ?? 0,
     isAllSelected,
     toggleChoosing: useCallback(() => setSelected((all) => (all ? null : new Set())), []),
-    toggleAll: () => change(words.map(({ id }) => id), !isAllSelected),
+    toggleAll: () =>
+      change(
+        words.map(({ id }) => id),
+        !isAllSelected,
+      ),
     async markKnown() {
       await setKnown(stores, [...(selected ?? [])], true, { offersUndo: true })
       setSelected(null)

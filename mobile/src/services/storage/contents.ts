@@ -24,7 +24,7 @@ function merge(layers: Layers): Entries {
 }
 
 /** The same object for as long as the table is unchanged. */
-export function entriesIn<T>(contents: Contents, { name }: Pick<Table<T>, 'name'>): Entries<T> {
+export function entriesIn<T>(contents: Contents, { name }: Table<T> | { name: string }): Entries<T> {
   const layers = contents[name] ?? EMPTY
   const entries = merged.get(layers) ?? merge(layers)
   merged.set(layers, entries)
@@ -48,7 +48,9 @@ export function withChanges(contents: Contents, all: readonly Changes[]): Conten
 
 export const contentsOf = (stored: Changes, journal: Changes): Contents =>
   withChanges(
-    Object.fromEntries(Object.entries(stored).map(([name, all]) => [name, { ...EMPTY, stored: all }])),
+    Object.fromEntries(
+      Object.entries(stored).map(([name, all]) => [name, { ...EMPTY, stored: all }]),
+    ),
     [journal],
   )
 

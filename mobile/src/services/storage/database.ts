@@ -1,6 +1,12 @@
 import type { Clock } from '../clock'
 import { randomId } from '../randomId'
-import { afterCheckpoint, entriesIn, journalChangesIn, withChanges, type Contents } from './contents'
+import {
+  afterCheckpoint,
+  entriesIn,
+  journalChangesIn,
+  withChanges,
+  type Contents,
+} from './contents'
 import {
   asideKey,
   INCOMING_PREFIX,
@@ -161,7 +167,8 @@ export class Database {
 
   private async findsStoredData(): Promise<boolean> {
     const keys = await this.storage.keys()
-    const isFound = keys.includes(JOURNAL_KEY) || this.tables.some((t) => keys.includes(tableKey(t.name)))
+    const isFound =
+      keys.includes(JOURNAL_KEY) || this.tables.some((t) => keys.includes(tableKey(t.name)))
     if (isFound) await this.storage.read(JOURNAL_KEY)
     else this.isLoaded = true
     return isFound

@@ -46,7 +46,10 @@ export function readJournal(record: Record<string, unknown>): Journal | null {
   return { revision, changes, versions, ...(listOf(isText)(replacing) && { replacing }) }
 }
 
-export const journalRecord = (journal: Journal): object => ({ version: JOURNAL_VERSION, ...journal })
+export const journalRecord = (journal: Journal): object => ({
+  version: JOURNAL_VERSION,
+  ...journal,
+})
 
 export const tableRecord = (table: Table<unknown>, entries: Entries): object => ({
   version: versionOf(table),

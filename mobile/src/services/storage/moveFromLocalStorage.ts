@@ -10,7 +10,10 @@ interface Destination {
 }
 
 /** Version 1.0 kept its records in localStorage. They move once, and never over newer ones. */
-export async function moveFromLocalStorage(source: Storage, destination: Destination): Promise<void> {
+export async function moveFromLocalStorage(
+  source: Storage,
+  destination: Destination,
+): Promise<void> {
   const keys = Object.keys(source).filter((key) => key.startsWith(KEY_PREFIX))
   if (keys.length === 0) return
   const records = keys.map((key): [string, string] => [key, source.getItem(key) ?? ''])

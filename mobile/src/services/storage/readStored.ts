@@ -36,7 +36,9 @@ function partingJournal(storage: KeyValueStorage, stored: string | null): Journa
   const journal = readJournal(note)
   if (!journal) return null
   const isSameWriter = stored !== null && writerOf(stored) === writerOf(journal.revision)
-  const isLatest = isSameWriter ? countOf(stored) < countOf(journal.revision) : note.follows === stored
+  const isLatest = isSameWriter
+    ? countOf(stored) < countOf(journal.revision)
+    : note.follows === stored
   return isLatest ? journal : null
 }
 

@@ -38,7 +38,10 @@ export async function verifyPurchase(stores: Stores): Promise<PurchaseOutcome> {
   }
 }
 
-async function conclude(stores: Stores, request: Promise<BillingResult> | undefined): Promise<PurchaseOutcome> {
+async function conclude(
+  stores: Stores,
+  request: Promise<BillingResult> | undefined,
+): Promise<PurchaseOutcome> {
   const result = await request?.catch(() => undefined)
   if (!result) return { status: 'failed', reason: 'store_unavailable' }
   if (result.status !== 'success') return result
@@ -47,7 +50,11 @@ async function conclude(stores: Stores, request: Promise<BillingResult> | undefi
 }
 
 /** A purchase that is paid but not yet verified is verified again, never charged again. */
-export const purchase = (stores: Stores, plan: Plan, testOutcome: TestOutcome): Promise<PurchaseOutcome> =>
+export const purchase = (
+  stores: Stores,
+  plan: Plan,
+  testOutcome: TestOutcome,
+): Promise<PurchaseOutcome> =>
   stores.saved.readEntry(RECEIPT)?.verified === false
     ? verifyPurchase(stores)
     : conclude(stores, openStore(testOutcome)?.purchase(plan))
@@ -57,6 +64,9 @@ export const restore = (stores: Stores, testOutcome: TestOutcome): Promise<Purch
 
 export async function recheckQuietly(stores: Stores): Promise<void> {
   const receipt = stores.saved.readEntry(RECEIPT)
-  const age = Math.abs(stores.clock.now().getTime() - Date.parse(stores.saved.readEntry(ENTITLEMENT)?.verifiedAt ?? ''))
+  const age = Math.abs(
+    stores.clock.now().getTime() -
+      Date.parse(stores.saved.readEntry(ENTITLEMENT)?.verifiedAt ?? ''),
+  )
   if (receipt && !(receipt.verified && age < RECHECK_AFTER_MS)) await verifyPurchase(stores)
 }

@@ -88,7 +88,10 @@ export const CURSOR_FIELDS: Fields<SessionCursor> = {
 const PLAN_SINCE_2 = { newIds: [], taughtIds: [], includesKnown: false, dictation: false }
 const CURSOR_SINCE_2 = { isFading: false, hintLetters: null, secondLooks: [] }
 
-export const PLAN = defineTable('plan', shape(PLAN_FIELDS), (plan) => ({ ...plan, ...PLAN_SINCE_2 }))
+export const PLAN = defineTable('plan', shape(PLAN_FIELDS), (plan) => ({
+  ...plan,
+  ...PLAN_SINCE_2,
+}))
 export const CURSOR = defineTable(
   'cursor',
   shape<StoredCursor>({ ...CURSOR_FIELDS, askedId: orNull(isText) }),
@@ -117,4 +120,10 @@ export const SNAPSHOT = defineTable(
   }),
 )
 
-export const SESSION_TABLES: Table<unknown>[] = [PLAN, CURSOR, WORD_RESULTS, WORD_NOTES, COUNTED_WORDS]
+export const SESSION_TABLES: Table<unknown>[] = [
+  PLAN,
+  CURSOR,
+  WORD_RESULTS,
+  WORD_NOTES,
+  COUNTED_WORDS,
+]

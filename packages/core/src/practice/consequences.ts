@@ -17,7 +17,13 @@ export function changedMark(
   change: Partial<Pick<WordMark, 'known' | 'favorite'>>,
   now: Date,
 ): WordMark | null {
-  const changed = { known: false, favorite: false, ...mark, ...change, updatedAt: now.toISOString() }
+  const changed = {
+    known: false,
+    favorite: false,
+    ...mark,
+    ...change,
+    updatedAt: now.toISOString(),
+  }
   return changed.known || changed.favorite ? changed : null
 }
 
@@ -75,7 +81,11 @@ export function consequencesOf(
   context: PracticeContext,
 ): Consequence {
   const remembered = moveMemory(moved, wordId, context)
-  const { session, records } = logActivity({ ...moved, session: remembered.session }, wordId, context)
+  const { session, records } = logActivity(
+    { ...moved, session: remembered.session },
+    wordId,
+    context,
+  )
   const all = { ...remembered.records, ...records }
   if (move.type === 'markKnown') {
     return {

@@ -27,7 +27,11 @@ export const withoutKnownWords = (
 /** Marks words outside Practice. Known ones leave the paused session. */
 export function setKnown(
   state: PracticeState,
-  { wordIds, known, offersUndo }: { wordIds: readonly string[]; known: boolean; offersUndo: boolean },
+  {
+    wordIds,
+    known,
+    offersUndo,
+  }: { wordIds: readonly string[]; known: boolean; offersUndo: boolean },
   context: PracticeContext,
 ): PracticeStep {
   const nowKnown = new Set(known ? wordIds : [])

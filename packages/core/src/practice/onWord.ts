@@ -23,7 +23,12 @@ function isAllowed({ type }: Move, kind: TurnKind): boolean {
 }
 
 /** A word that was written or chosen stays on screen for a moment. */
-function finishedTurn(move: Move, moved: Moved, wordId: string, kind: TurnKind): FinishedTurn | null {
+function finishedTurn(
+  move: Move,
+  moved: Moved,
+  wordId: string,
+  kind: TurnKind,
+): FinishedTurn | null {
   if (!moved.ended || !['answer', 'choose', 'setReps'].includes(move.type)) return null
   const chosenId = move.type === 'choose' ? move.optionId : undefined
   return { wordId, kind, reps: moved.session.reps, chosenId }

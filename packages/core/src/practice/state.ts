@@ -74,8 +74,7 @@ export interface PracticeContext {
 }
 
 export type PracticeEffect =
-  | { type: 'writeField'; text: string }
-  | { type: 'signalVerdict'; accepted: boolean }
+  { type: 'writeField'; text: string } | { type: 'signalVerdict'; accepted: boolean }
 
 export interface PracticeStep {
   state: PracticeState

@@ -40,7 +40,8 @@ export function stepPractice(
     case 'changeReps':
       return stepOnWord(state, { type: 'setReps', reps: (session?.reps ?? 0) + event.by }, context)
     case 'pause': {
-      const paused = session?.status === 'active' ? ({ ...session, status: 'paused' } as const) : session
+      const paused =
+        session?.status === 'active' ? ({ ...session, status: 'paused' } as const) : session
       return { state: { ...state, session: paused, finished: null, feedback: null } }
     }
     case 'reset': {

@@ -1,8 +1,4 @@
-import {
-  FSRS6_DEFAULT_WEIGHTS,
-  FSRS6_MODEL_BOUNDS,
-  FSRS6Algorithm,
-} from 'ts-fsrs/models/fsrs-6'
+import { FSRS6_DEFAULT_WEIGHTS, FSRS6_MODEL_BOUNDS, FSRS6Algorithm } from 'ts-fsrs/models/fsrs-6'
 import { addDays, daysBetween } from '../calendar'
 import { fractionFrom } from '../random'
 

@@ -1,7 +1,8 @@
 import type { Outcome } from '../review/memory'
 
 /** What a learner can do about the word on screen, besides answering it. */
-export type TurnAction = 'reveal' | 'skip' | 'markKnown' | 'hint' | 'claimKnowledge' | 'takeBackMiss'
+export type TurnAction =
+  'reveal' | 'skip' | 'markKnown' | 'hint' | 'claimKnowledge' | 'takeBackMiss'
 
 export interface TurnRules {
   answeredBy: 'typing' | 'flipping' | 'choosing'

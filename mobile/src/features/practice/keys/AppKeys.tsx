@@ -98,7 +98,13 @@ export const AppKeys = memo(function AppKeys(props: AppKeysProps): ReactElement 
   )
 
   return (
-    <Directed dir="ltr" role="group" aria-label={t('keys.title')} testID="app-keys" className="bg-sunken p-0.5">
+    <Directed
+      dir="ltr"
+      role="group"
+      aria-label={t('keys.title')}
+      testID="app-keys"
+      className="bg-sunken p-0.5"
+    >
       {letterRows}
       <Box className={`flex-row ${isLow ? 'h-11' : height}`}>
         <Touch
@@ -111,7 +117,14 @@ export const AppKeys = memo(function AppKeys(props: AppKeysProps): ReactElement 
             <Icon name="keyboard" />
           </Box>
         </Touch>
-        <Key value=" " label={t('keys.space')} testID="key-space" className="flex-1 p-[1px]" marks={marks} onDown={press}>
+        <Key
+          value=" "
+          label={t('keys.space')}
+          testID="key-space"
+          className="flex-1 p-[1px]"
+          marks={marks}
+          onDown={press}
+        >
           <Box className={PLAIN_FACE}>
             <Label kind="caption" color="ink-soft" maxFontSizeMultiplier={1}>
               {t('keys.space')}
@@ -131,7 +144,14 @@ export const AppKeys = memo(function AppKeys(props: AppKeysProps): ReactElement 
             <Icon name="delete-left" />
           </Box>
         </Key>
-        <Key value={CHECK} label={t('practice.check')} testID="check" className="min-w-20 p-[1px]" marks={marks} onDown={onCheck}>
+        <Key
+          value={CHECK}
+          label={t('practice.check')}
+          testID="check"
+          className="min-w-20 p-[1px]"
+          marks={marks}
+          onDown={onCheck}
+        >
           <Box className={`${FACE} border-primary-edge bg-primary px-3`}>
             <Label kind="note" color="on-fill">
               {t('practice.check')}

@@ -40,7 +40,10 @@ export function Key(props: KeyProps): ReactElement {
     >
       <Animated.View style={{ flex: 1, transform: [{ translateY: depth }] }}>
         {children}
-        <Animated.View testID="key-mark" style={[StyleSheet.absoluteFill, { opacity: markOpacity }]}>
+        <Animated.View
+          testID="key-mark"
+          style={[StyleSheet.absoluteFill, { opacity: markOpacity }]}
+        >
           <View className="flex-1 rounded-sm border-[3px] border-select-edge" />
         </Animated.View>
       </Animated.View>
