@@ -44,7 +44,7 @@ export default tseslint.config(
     '@/features/*',
     '@/widgets/*',
     '@/components/*',
-    '../*',
+    '../../*',
   ]),
   forbid(['mobile/src/services/**'], 'Services know no store or screen.', [
     '@/features/*',
@@ -87,6 +87,14 @@ export default tseslint.config(
           selector:
             'MemberExpression[object.name="Intl"][property.name=/Segmenter|DisplayNames|ListFormat|RelativeTimeFormat/]',
           message: 'Hermes does not have this.',
+        },
+        {
+          selector: 'Literal[regex.pattern=/\\[\\^[^\\]]*\\\\P\\{/]',
+          message: 'On Hermes a negated class with \\P never matches. Use a lookahead.',
+        },
+        {
+          selector: 'Program > VariableDeclaration[kind="let"], Program > * > VariableDeclaration[kind="let"]',
+          message: 'State lives in a store, not in a module.',
         },
         { selector: 'JSXText[value=/[A-Za-z]/]', message: 'Text comes from the catalogue.' },
         ...literal('/#[0-9a-fA-F]{6}/', 'Colours live in the theme.'),

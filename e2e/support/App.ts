@@ -33,13 +33,25 @@ export class App {
     await this.page.goto(this.url + path)
   }
 
+  /** Leaves the app, and puts these records in the place of all that the browser holds. */
+  async store(records: [string, string][]): Promise<void> {
+    await this.goto('/health')
+    await this.page.evaluate(async (all) => {
+      localStorage.clear()
+      const opening = indexedDB.open('vocab')
+      opening.onupgradeneeded = () => opening.result.createObjectStore('records')
+      await new Promise((resolve) => (opening.onsuccess = resolve))
+      const store = opening.result.transaction('records', 'readwrite').objectStore('records')
+      store.clear()
+      for (const [key, value] of all) store.put(value, key)
+      await new Promise((resolve) => (store.transaction.oncomplete = resolve))
+      opening.result.close()
+    }, records)
+  }
+
   /** Opens the app on a device that holds these records. */
   async open(tables: Tables, path = '/'): Promise<void> {
-    await this.goto('/health')
-    await this.page.evaluate((records) => {
-      localStorage.clear()
-      for (const [key, value] of records) localStorage.setItem(key, value)
-    }, asRecords(tables))
+    await this.store(asRecords(tables))
     const pair = tables.profile?.value as { nativeLang: LangCode; targetLang: LangCode } | undefined
     if (pair) this.pool = poolOf(pair.nativeLang, pair.targetLang)
     await this.goto(path)
@@ -88,10 +100,21 @@ export class App {
   async writeWord(times = 1): Promise<Word> {
     const word = await this.word()
     for (let n = 0; n < times; n += 1) await this.answer(word.term)
-    await expect(this.id('shown-example')).toBeVisible()
+    await expect(this.id('finished-word')).toBeVisible()
     await this.page.keyboard.press('Enter')
-    await expect(this.id('shown-example')).toBeHidden()
+    await expect(this.id('finished-word')).toBeHidden()
     return word
+  }
+
+  /** Writes every word that is left, second looks too, up to the Summary. */
+  async finishSession(): Promise<void> {
+    for (;;) {
+      await this.id('prompt').or(this.id('summary')).waitFor()
+      if (await this.id('summary').isVisible()) return
+      const [counter = '0 1'] = await this.id('rep-counter').allTextContents()
+      const [done, reps] = counter.match(/\d/g)!.map(Number).sort()
+      await this.writeWord(reps! - done!)
+    }
   }
 
   /** Closes the tab for good, and opens the app in a new one. */
@@ -108,7 +131,22 @@ export class App {
     return app
   }
 
-  stored(): Promise<string> {
-    return this.page.evaluate(() => JSON.stringify(localStorage))
+  /** The records in IndexedDB, by key. */
+  records(): Promise<Record<string, string>> {
+    return this.page.evaluate(async () => {
+      const resultOf = <T>(request: IDBRequest<T>) =>
+        new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)))
+      const database = await resultOf(indexedDB.open('vocab'))
+      const store = database.transaction('records').objectStore('records')
+      const [keys, values] = await Promise.all([resultOf(store.getAllKeys()), resultOf(store.getAll())])
+      database.close()
+      return Object.fromEntries(keys.map((key, at) => [key, values[at]]))
+    })
+  }
+
+  /** All that the browser holds, as text. */
+  async stored(): Promise<string> {
+    const local = await this.page.evaluate(() => ({ ...localStorage }))
+    return JSON.stringify({ ...local, ...(await this.records()) })
   }
 }

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs'
-import type { LangCode, Mode } from '@vocab/core'
+import { FRESH_WORD, type LangCode, type Mode } from '@vocab/core'
 import { joinPair, type Pool } from '../../packages/words/src/bundle'
 
 /** Stored tables by name, each with its entries. */
@@ -53,6 +53,9 @@ export interface SessionSeed {
   /** Dealt to the words in turn. */
   modes?: Mode[]
   index?: number
+  /** Whether the words are new, and shown before they are asked. */
+  teaches?: boolean
+  dictation?: boolean
 }
 
 /** A profile with a paused session of these concepts, in this order. */
@@ -61,16 +64,20 @@ export function pausedSession(seed: SessionSeed): Tables {
   const plannedIds = concepts.map((concept) => `${target}:${concept}`)
   const wordModes = Object.fromEntries(plannedIds.map((id, n) => [id, modes[n % modes.length]]))
   const plan = { id: 's', nativeLang: native, targetLang: target, plannedIds, modes, wordModes }
-  const place = { reps, index, repDone: 0, status: 'paused', draft: '', help: null }
+  const newIds = seed.teaches ? plannedIds : []
+  const options = { newIds, taughtIds: newIds, includesKnown: false, dictation: !!seed.dictation }
+  const place = { ...FRESH_WORD, reps, index, status: 'paused', secondLooks: [], askedId: null }
   return {
     ...profile(native, target),
-    plan: { value: { ...plan, startedAt: CREATED } },
+    plan: { value: { ...plan, ...options, startedAt: CREATED } },
     cursor: { value: { ...place, finishCounted: false, updatedAt: CREATED } },
   }
 }
 
+const SECOND_VERSION = /^(plan|cursor|snapshot|setup|history\..*)$/
+
 export const asRecords = (tables: Tables): [string, string][] =>
   Object.entries(tables).map(([name, entries]) => [
     `vocab:${name}`,
-    JSON.stringify({ version: 1, entries }),
+    JSON.stringify({ version: SECOND_VERSION.test(name) ? 2 : 1, entries }),
   ])

@@ -72,6 +72,7 @@ export function WritingFeedback(props: TurnPartProps & { offersInside: boolean }
   return (
     <Box className={isCompact ? 'flex-row items-center gap-2' : 'items-center gap-2'}>
       <LiveRegion
+        testID={isFinished ? 'finished-word' : undefined}
         says={says.filter(Boolean).join(' ')}
         className={`max-w-full items-center ${isCompact ? 'flex-1' : 'gap-1'}`}
       >
