@@ -93,7 +93,8 @@ export default tseslint.config(
           message: 'On Hermes a negated class with \\P never matches. Use a lookahead.',
         },
         {
-          selector: 'Program > VariableDeclaration[kind="let"], Program > * > VariableDeclaration[kind="let"]',
+          selector:
+            'Program > VariableDeclaration[kind="let"], Program > * > VariableDeclaration[kind="let"]',
           message: 'State lives in a store, not in a module.',
         },
         { selector: 'JSXText[value=/[A-Za-z]/]', message: 'Text comes from the catalogue.' },

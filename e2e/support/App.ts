@@ -138,7 +138,10 @@ export class App {
         new Promise<T>((resolve) => (request.onsuccess = () => resolve(request.result)))
       const database = await resultOf(indexedDB.open('vocab'))
       const store = database.transaction('records').objectStore('records')
-      const [keys, values] = await Promise.all([resultOf(store.getAllKeys()), resultOf(store.getAll())])
+      const [keys, values] = await Promise.all([
+        resultOf(store.getAllKeys()),
+        resultOf(store.getAll()),
+      ])
       database.close()
       return Object.fromEntries(keys.map((key, at) => [key, values[at]]))
     })

@@ -17,6 +17,8 @@ import { dayProgress } from './dayProgress'
 import { GoalSheet } from './GoalSheet'
 
 function roundInWords({ t }: Translator, { reviews, newWords }: Today): string {
+  if (reviews.length === 0 && newWords.length > 0)
+    return t('today.onlyNew', { count: newWords.length })
   const parts = [
     reviews.length > 0 && t('today.reviews', { count: reviews.length }),
     newWords.length > 0 && t('today.new', { count: newWords.length }),

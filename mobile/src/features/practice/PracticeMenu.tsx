@@ -27,16 +27,16 @@ export function PracticeMenu({ turn: { reps }, room, toggleMenu }: TurnPartProps
     <Button
       small
       tone="plain"
-      icon={room.isCompact ? undefined : 'rotate-left'}
+      icon={room.dropsExample ? undefined : 'rotate-left'}
       label={t('practice.reset')}
       testID="reset-session"
       disabled={isOver}
-      className={room.isCompact ? 'flex-1' : ''}
+      className={room.dropsExample ? 'flex-1' : ''}
       onPress={() => practice.send({ type: 'reset' }).then(toggleMenu)}
     />
   )
 
-  if (room.isCompact) {
+  if (room.dropsExample) {
     return (
       <Box className="flex-row items-center gap-3">
         {stepper}

@@ -23,7 +23,7 @@ function TurnTag({ kind, isNew }: { kind: TurnKind; isNew: boolean }): ReactElem
   }
   const mode: Mode = kind === 'flashcard' || kind === 'quiz' ? kind : 'writing'
   return (
-    <Box className="shrink flex-row flex-wrap gap-1">
+    <Box className="shrink flex-row flex-wrap gap-1 py-1">
       <Tag tone="select" icon={MODE_ICONS[mode]} label={t(`mode.${mode}`)} testID="current-mode" />
       {isNew && <Tag tone="good" icon="seedling" label={t('stage.new')} testID="new-word" />}
     </Box>
@@ -82,7 +82,7 @@ export function PromptCard({ turn, room, toggleMenu, children }: PromptCardProps
   return (
     <Card tight className="flex-1">
       <Box
-        className={`flex-row items-center justify-between gap-x-2 ${isCompact ? '' : 'min-h-11 flex-wrap'}`}
+        className={`flex-row items-center justify-between gap-x-2 ${isCompact ? '' : 'min-h-11'}`}
       >
         {isCompact ? prompt : tag}
         {counter ? (

@@ -24,7 +24,10 @@ function merge(layers: Layers): Entries {
 }
 
 /** The same object for as long as the table is unchanged. */
-export function entriesIn<T>(contents: Contents, { name }: Table<T> | { name: string }): Entries<T> {
+export function entriesIn<T>(
+  contents: Contents,
+  { name }: Table<T> | { name: string },
+): Entries<T> {
   const layers = contents[name] ?? EMPTY
   const entries = merged.get(layers) ?? merge(layers)
   merged.set(layers, entries)
