@@ -4,7 +4,7 @@ import path from 'node:path'
 import { promisify } from 'node:util'
 import { brotliCompress, constants, gzip } from 'node:zlib'
 import { palettes } from '@vocab/theme'
-import { generateSW } from 'workbox-build'
+import { buildServiceWorker } from './buildServiceWorker'
 import { expoExport } from './expo'
 
 const [outputDir = 'dist/web'] = process.argv.slice(2)
@@ -36,20 +36,7 @@ async function compress(file: string): Promise<void> {
 async function buildWeb(): Promise<void> {
   expoExport(['web'], outputDir)
   writeFileSync(path.join(outputDir, 'manifest.webmanifest'), JSON.stringify(MANIFEST))
-  // A new version waits until every tab is closed, so it never changes under a session.
-  await generateSW({
-    globDirectory: outputDir,
-    globPatterns: ['**/*.{html,js,css,ttf,png,ico,webmanifest}'],
-    globIgnores: [],
-    swDest: path.join(outputDir, 'sw.js'),
-    navigateFallback: '/index.html',
-    navigateFallbackDenylist: [/^\/health$/],
-    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}\./,
-    inlineWorkboxRuntime: true,
-    clientsClaim: true,
-    sourcemap: false,
-    mode: 'production',
-  })
+  await buildServiceWorker(outputDir)
   const files = readdirSync(outputDir, { recursive: true, encoding: 'utf8' })
   const texts = files.filter((file) => /\.(html|js|css|ttf)$/.test(file))
   await Promise.all(texts.map((file) => compress(path.join(outputDir, file))))

@@ -1,7 +1,9 @@
 import { useEffect, type ComponentType, type ReactElement } from 'react'
 import { Waiting } from '@/components/Placeholder'
 import { useTranslator } from '@/i18n'
+import { keepOfflineCopy } from '@/services/offlineCopy'
 import type { Stores } from '@/stores/createStores'
+import { PROFILE } from '@/stores/tables'
 import { createChunk } from '@/widgets/chunk'
 import { DeadEnd } from '@/widgets/DeadEnd'
 
@@ -12,7 +14,11 @@ const laterChunk = createChunk(() => import('./laterScreens'))
 /** Fetches the pair's words and the other screens, and looks after the account, without holding up Home. */
 export async function catchUpInBackground(stores: Stores): Promise<void> {
   const [later] = await Promise.all([laterChunk.load(), stores.words.ensureLoaded()])
+  const profile = stores.saved.readEntry(PROFILE)
   await Promise.all([
+    keepOfflineCopy(
+      profile ? { nativeLang: profile.nativeLang, targetLang: profile.targetLang } : null,
+    ),
     later?.findVoice(stores),
     later?.signOutIfTokenIsGone(stores),
     later?.recheckQuietly(stores),

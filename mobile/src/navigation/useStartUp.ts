@@ -1,7 +1,6 @@
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen'
 import { useEffect, useState } from 'react'
 import { deviceLanguage, switchInterfaceTo } from '@/i18n'
-import { keepOfflineCopy } from '@/services/offlineCopy'
 import { launch } from '@/stores/launch'
 import { useProfile, useSaved, useStores } from '@/stores/useStores'
 import { catchUpInBackground } from './laterScreen'
@@ -30,10 +29,7 @@ export function useStartUp(): boolean {
     void hideAsync()
     // Firefox asks the learner, so this waits until there is something to keep.
     if (targetLang) stores.storage.askToPersist?.()
-    const timer = setTimeout(
-      () => catchUpInBackground(stores).then(keepOfflineCopy),
-      PREFETCH_DELAY_MS,
-    )
+    const timer = setTimeout(() => catchUpInBackground(stores), PREFETCH_DELAY_MS)
     return () => clearTimeout(timer)
   }, [stores, isReady, nativeLang, targetLang])
 
