@@ -78,6 +78,26 @@ function Grammar({ word }: { word: Word }): ReactElement {
   )
 }
 
+export function SayButton({
+  isLarge,
+  onPress,
+}: {
+  isLarge?: boolean
+  onPress(): void
+}): ReactElement {
+  const look = isLarge ? 'h-14 w-14 rounded-pill bg-select-tint' : '-my-2.5 h-11 w-11'
+  return (
+    <Touch
+      aria-label={useTranslator().t('sound.say')}
+      testID="say-word"
+      onPress={onPress}
+      className={`items-center justify-center active:opacity-60 ${look}`}
+    >
+      <Icon name="volume-high" color="select-ink" size={isLarge ? 24 : 16} />
+    </Touch>
+  )
+}
+
 interface WordAnswerProps extends Pick<LabelProps, 'kind' | 'color'> {
   word: Word
   /** Parts with differences marked, in place of the plain ones. */
@@ -91,7 +111,6 @@ interface WordAnswerProps extends Pick<LabelProps, 'kind' | 'color'> {
 /** A word with its article and reading aids. */
 export function WordAnswer(props: WordAnswerProps): ReactElement {
   const { word, kind = 'title', color = 'select-ink', marked, withGrammar, atStart, onSay } = props
-  const { t } = useTranslator()
   const writing = WRITINGS[word.lang]
   const { article, term, aside } = { ...partsOf(word), ...marked }
   return (
@@ -118,16 +137,7 @@ export function WordAnswer(props: WordAnswerProps): ReactElement {
           )}
           <Romanization word={word} />
         </Box>
-        {onSay && (
-          <Touch
-            aria-label={t('sound.say')}
-            testID="say-word"
-            onPress={onSay}
-            className="-my-2.5 h-11 w-11 items-center justify-center active:opacity-60"
-          >
-            <Icon name="volume-high" color="select-ink" />
-          </Touch>
-        )}
+        {onSay && <SayButton onPress={onSay} />}
       </Box>
       {withGrammar && word.grammar !== '' && <Grammar word={word} />}
     </Box>

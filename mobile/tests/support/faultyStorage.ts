@@ -1,6 +1,6 @@
 export type Fault = 'cut before' | 'cut after' | 'fails' | 'fails but lands'
 
-/** AsyncStorage as iOS and the web have it, where only a single key is atomic, with a fault to order. */
+/** AsyncStorage as iOS has it, where only a single key is atomic, with a fault to order. */
 export const disk = {
   records: new Map<string, string>(),
   writes: 0,
@@ -16,9 +16,9 @@ export const disk = {
 
 const never = () => new Promise<never>(() => undefined)
 
-async function write(change: () => unknown) {
+async function write(change: () => unknown, needsRoom = false) {
   if (disk.isDead) return never()
-  if (disk.isFull) throw new Error('The disk is full')
+  if (disk.isFull && needsRoom) throw new Error('The disk is full')
   const kind = disk.fault?.atWrite === disk.writes ? disk.fault.kind : undefined
   disk.writes += 1
   if (kind !== 'cut before' && kind !== 'fails') change()
@@ -34,7 +34,7 @@ export const storage = {
     return disk.records.get(key) ?? null
   },
   getAllKeys: async () => [...disk.records.keys()],
-  setItem: (key: string, value: string) => write(() => disk.records.set(key, value)),
+  setItem: (key: string, value: string) => write(() => disk.records.set(key, value), true),
   removeItem: (key: string) => write(() => disk.records.delete(key)),
   async multiSet(pairs: [string, string][]) {
     for (const [key, value] of pairs) await storage.setItem(key, value)

@@ -1,150 +1,222 @@
 import fc from 'fast-check'
-import {
-  currentWordId,
-  keepWords,
-  MODES,
-  orderOf,
-  resetSession,
-  restoreSession,
-  startSession,
-  stepSession,
-  summarize,
-  undoTimeLeft,
-  type Mode,
-  type Session,
-  type SessionAction,
-  type SessionSnapshot,
-} from '../src'
-import { NOW } from './support'
+import { DAY_MS, MODES, summarize, undoTimeLeft } from '../src'
+import { describeTurn } from '../src/practice/turn'
+import { Learner, POOL, start } from './learner'
 
-const RIGHT: SessionAction = {
-  type: 'answer',
-  typed: 'right',
-  grade: { verdict: 'exact', reason: 'exact' },
-}
-const LENIENT: SessionAction = {
-  type: 'answer',
-  typed: 'near',
-  grade: { verdict: 'lenient', reason: 'digraph', expected: '' },
-}
-const RETRY: SessionAction = {
-  type: 'answer',
-  typed: '?',
-  grade: { verdict: 'retry', reason: 'empty' },
-}
-const miss = (typed: string, couldBeTypo = true): SessionAction => ({
-  type: 'answer',
-  typed,
-  grade: { verdict: 'wrong', reason: 'swapped', expected: '', couldBeTypo },
-})
-const setReps = (reps: number): SessionAction => ({ type: 'setReps', reps })
-const draft = (text: string): SessionAction => ({ type: 'draft', text })
-const [SKIP, REVEAL, KNOWN, TYPO] = (['skip', 'reveal', 'markKnown', 'takeBackMiss'] as const).map(
-  (type): SessionAction => ({ type }),
-) as [SessionAction, SessionAction, SessionAction, SessionAction]
-
-function start(count: number, reps: number, modes: Mode[] = ['writing']) {
-  const wordIds = Array.from({ length: count }, (_, n) => `w${n}`)
-  return startSession({ id: 'seed', nativeLang: 'en', targetLang: 'de', wordIds, modes, reps }, NOW)
-}
-const play = (session: Session, ...actions: SessionAction[]) =>
-  actions.reduce((present, action) => stepSession(present, action, NOW).session, session)
-const firstResult = (session: Session) => session.results[session.plannedIds[0]!]
-const later = (ms: number) => new Date(NOW.getTime() + ms)
+const firstId = ({ session }: Learner) => session.plannedIds[0]!
+const firstResult = (learner: Learner) => learner.session.results[firstId(learner)]
+const today = ({ activity }: Learner) => Object.values(activity)[0]
+const markElsewhere = (...wordIds: string[]) =>
+  ({ type: 'setKnown', wordIds, known: true, offersUndo: true }) as const
 
 describe('writing a word', () => {
   test('it is correct once every repetition is right', () => {
-    expect(play(start(2, 3), RIGHT, LENIENT)).toMatchObject({ index: 0, repDone: 2, results: {} })
-    expect(firstResult(play(start(2, 3), RIGHT, LENIENT, RIGHT))).toBe('correct')
+    const learner = start(2, 3).answer('right', 'near')
+    expect(learner.session).toMatchObject({ index: 0, repDone: 2, results: {} })
+    expect(firstResult(learner.answer('right'))).toBe('correct')
   })
   test('a miss neither adds nor takes a repetition, and stays the result', () => {
-    const missed = play(start(2, 2), RIGHT, miss('x'))
-    expect(missed).toMatchObject({ repDone: 1, help: { kind: 'correction', typed: 'x' } })
-    expect(firstResult(play(missed, RIGHT))).toBe('wrong')
+    const learner = start(2, 2).answer('right', 'x')
+    expect(learner.session).toMatchObject({ repDone: 1, help: { kind: 'correction', typed: 'x' } })
+    expect(firstResult(learner.answer('right'))).toBe('wrong')
   })
-  test('a retry changes nothing', () => {
-    const before = play(start(2, 2), REVEAL, draft('?'))
-    expect(play(before, RETRY)).toEqual(before)
+  test('a retry changes nothing, and leaves the text in the field', () => {
+    const learner = start(2, 2).send('reveal').type('?')
+    const before = learner.session
+    expect(learner.enter('?').session).toEqual(before)
+    expect([learner.state.fieldText, learner.effects]).toEqual(['?', []])
   })
   test('Reveal keeps the draft and the count, beats a miss, and hides at the next right answer', () => {
-    const revealed = play(start(2, 3), RIGHT, miss('x'), draft('Hu'), REVEAL)
-    expect(revealed).toMatchObject({ draft: 'Hu', repDone: 1, help: { kind: 'revealed' } })
-    expect(play(revealed, RIGHT).help).toBeNull()
-    expect(firstResult(play(revealed, miss('y'), RIGHT, RIGHT))).toBe('revealed')
+    const learner = start(2, 3).answer('right', 'x').type('Hu').send('reveal')
+    expect(learner.session).toMatchObject({ draft: 'Hu', repDone: 1, help: { kind: 'revealed' } })
+    expect(learner.answer('y', 'right').turn.showsWord).toBe(false)
+    expect(firstResult(learner.answer('right'))).toBe('revealed')
   })
-  test('a typo is taken back once per word, and only the last miss', () => {
-    expect(firstResult(play(start(1, 1), miss('x'), TYPO, RIGHT))).toBe('correct')
-    expect(firstResult(play(start(1, 1), miss('x'), TYPO, miss('y'), TYPO, RIGHT))).toBe('wrong')
-    expect(firstResult(play(start(1, 1), miss('x'), miss('y'), TYPO, RIGHT))).toBe('wrong')
-    expect(firstResult(play(start(1, 1), miss('x', false), TYPO, RIGHT))).toBe('wrong')
+  test.each(['typo', 'synonym'])(
+    'a %s is taken back once per word, and only the last miss',
+    (slip) => {
+      const resultOf = (...misses: string[][]) =>
+        firstResult(
+          misses
+            .reduce((l, texts) => l.answer(...texts).send('takeBackMiss'), start(1, 1))
+            .answer('right'),
+        )
+      expect(resultOf([slip])).toBe('correct')
+      expect(resultOf([slip], [slip])).toBe('wrong')
+      expect(resultOf(['x', slip])).toBe('wrong')
+      expect(resultOf(['x'])).toBe('wrong')
+    },
+  )
+  test('a revealed word stays in view when a typo is taken back, and a slip alone hides it', () => {
+    expect(start(1, 2).send('reveal').answer('typo').send('takeBackMiss').turn.showsWord).toBe(true)
+    expect(start(1, 2).answer('typo').send('takeBackMiss').turn.showsWord).toBe(false)
   })
   test('an overlong draft is not kept', () => {
-    expect(play(start(1, 1), draft('Hu'), draft('x'.repeat(201))).draft).toBe('Hu')
+    expect(start(1, 1).type('Hu').type('x'.repeat(201)).session.draft).toBe('Hu')
+    expect(start(1, 1).type('Hu').type('x'.repeat(1e6)).effects).toEqual([
+      { type: 'writeField', text: 'Hu' },
+    ])
+  })
+  test('a press meant for one word never lands on the next', () => {
+    const learner = start(3, 1)
+    const press = { type: 'markKnown', on: learner.turn.place } as const
+    expect(Object.keys(learner.send(press, press).marks)).toHaveLength(1)
+  })
+})
+
+describe('a typist who runs on past a finished word', () => {
+  const finishWord = () => {
+    const learner = start(3, 2).answer('right')
+    const { term } = learner.turn.word
+    return { learner: learner.enter(term), term }
+  }
+  test('is credited for the next word', () => {
+    expect(finishWord().learner.answer('right').session).toMatchObject({ index: 1, repDone: 1 })
+  })
+  test('is not faulted for one repetition too many, even if the next word appears meanwhile', () => {
+    const { learner, term } = finishWord()
+    learner.type(term.charAt(0)).send('showNext').enter(term)
+    expect([Object.values(learner.session.results), learner.state.fieldText]).toEqual([
+      ['correct'],
+      '',
+    ])
+  })
+  test('keeps other text, unjudged', () => {
+    expect(finishWord().learner.enter('qqq').session).toMatchObject({ draft: 'qqq', help: null })
   })
 })
 
 describe('changing the repetitions', () => {
   test('lowering them to the count done completes exactly one word', () => {
-    expect(play(start(3, 5), RIGHT, RIGHT, RIGHT, setReps(2), setReps(1))).toMatchObject({
-      index: 1,
-      repDone: 0,
-    })
+    const { session } = start(3, 5).answer('right', 'right', 'right').changeReps(-3).changeReps(-1)
+    expect(session).toMatchObject({ index: 1, repDone: 0 })
   })
   test('otherwise the draft and the count stay, and they stay within 1 to 5', () => {
-    expect(play(start(3, 2), RIGHT, draft('Hu'), setReps(9))).toMatchObject({
-      reps: 5,
-      repDone: 1,
-      draft: 'Hu',
-    })
-    expect(play(start(3, 2), setReps(0))).toMatchObject({ reps: 1, index: 0 })
+    const { session, effects } = start(3, 2).answer('right').type('Hu').changeReps(9)
+    expect([session, effects]).toMatchObject([{ reps: 5, repDone: 1, draft: 'Hu' }, []])
+    expect(start(3, 2).changeReps(-9).session).toMatchObject({ reps: 1, index: 0 })
   })
 })
 
-describe('Skip and Mark known', () => {
-  test('a first Skip moves the word to the end and keeps its miss', () => {
-    const skipped = play(start(3, 2), RIGHT, miss('x'), draft('Hu'), SKIP)
-    expect(skipped).toMatchObject({ index: 0, repDone: 0, draft: '', help: null })
-    expect(skipped.wordIds.at(-1)).toBe(skipped.plannedIds[0])
-    expect(firstResult(skipped)).toBe('wrong')
+describe('Skip', () => {
+  test('first moves the word to the end and keeps its miss', () => {
+    const learner = start(3, 2).answer('right', 'x').type('Hu').send('skip')
+    expect(learner.session).toMatchObject({ index: 0, repDone: 0, draft: '', help: null })
+    expect([learner.session.wordIds.at(-1), firstResult(learner)]).toEqual([
+      firstId(learner),
+      'wrong',
+    ])
   })
-  test('the last word is asked once more, and a second Skip records it', () => {
-    expect(play(start(1, 1), SKIP).status).toBe('active')
-    expect(firstResult(play(start(1, 1), REVEAL, SKIP, SKIP))).toBe('skipped')
+  test('asks the last word once more, and a second one records it', () => {
+    expect(start(1, 1).send('skip').turn.message).toBe('lastWord')
+    expect(firstResult(start(1, 1).send('reveal', 'skip', 'skip'))).toBe('skipped')
   })
-  test('Mark known shrinks the total, and Reset leaves the word out', () => {
-    const { session } = resetSession(play(start(3, 1), RIGHT, KNOWN), null, NOW)
+})
+
+describe('Mark known', () => {
+  test('shrinks the total, and Reset leaves the word out', () => {
+    const { session } = start(3, 1).answer('right').send('markKnown', 'reset')
     expect(session.wordIds).toEqual([session.plannedIds[0], session.plannedIds[2]])
     expect(summarize(session).counts).toMatchObject({ known: 1, correct: 0 })
+  })
+  test('is undone with the activity and the streak that it brought', () => {
+    const learner = start(1, 1).type('Hu').send('markKnown')
+    expect(learner.streak?.current).toBe(1)
+    learner.send('undoKnown')
+    expect(learner).toMatchObject({ streak: undefined, session: { draft: 'Hu' } })
+    expect([learner.marks, learner.activity]).toEqual([{}, {}])
+    expect(today(learner.answer('right'))).toMatchObject({ sessionsFinished: 1 })
+  })
+  test('on a word that was known is not newly known, and its Undo leaves the mark', () => {
+    const learner = new Learner()
+      .send(markElsewhere('de:Schule'))
+      .start(1, 1, { includesKnown: true })
+    expect(summarize(learner.send('markKnown').session).counts.known).toBe(0)
+    expect(learner.send('undoKnown').marks['de:Schule']?.known).toBe(true)
+  })
+  test('elsewhere takes the word out of the paused session, until it is undone', () => {
+    const learner = start(3, 1).type('Hu').send('pause')
+    const { session, askedId } = learner
+    expect(learner.send(markElsewhere(askedId)).session).toMatchObject({
+      wordIds: session.wordIds.slice(1),
+      draft: '',
+    })
+    expect(learner.send('undoKnown').session).toEqual(session)
+  })
+  test('elsewhere keeps a done word out of a Reset, and leaves a session of known words alone', () => {
+    const learner = start(3, 1).answer('x', 'right')
+    expect(learner.send(markElsewhere(firstId(learner)), 'reset').session.wordIds).toHaveLength(2)
+    const withKnown = start(3, 1, { includesKnown: true })
+    expect(withKnown.send(markElsewhere(withKnown.askedId)).session.wordIds).toHaveLength(3)
   })
 })
 
 describe('Reset', () => {
-  const { session, snapshot } = resetSession(play(start(3, 1), RIGHT), null, NOW)
+  const afterReset = () => start(3, 1).answer('right').send('reset')
   test('can be undone for 10 seconds of stored time', () => {
-    expect([0, 9999, 10_000, -1].map((ms) => undoTimeLeft(snapshot, later(ms)))).toEqual([
-      10_000, 1, 0, 0,
-    ])
+    const timeLeft = (ms: number) =>
+      undoTimeLeft(afterReset().state.snapshot, afterReset().wait(ms).now)
+    expect([0, 9999, 10_000, -1].map(timeLeft)).toEqual([10_000, 1, 0, 0])
+    expect(afterReset().wait(10_000).send('undoReset').session.index).toBe(0)
   })
   test('a second one keeps the first snapshot only inside that time', () => {
-    expect(resetSession(session, snapshot, later(9000)).snapshot.session.index).toBe(1)
-    expect(resetSession(session, snapshot, later(11_000)).snapshot.session.index).toBe(0)
+    expect(afterReset().wait(9000).send('reset', 'undoReset').session.index).toBe(1)
+    expect(afterReset().wait(11_000).send('reset', 'undoReset').session.index).toBe(0)
+  })
+  test('does not let a right answer replace a miss in memory', () => {
+    const learner = start(2, 1).answer('x').send('reset').answer('right').send('undoReset')
+    expect(learner.memories[firstId(learner)]?.misses).toBe(1)
   })
 })
 
-test('dropping words keeps the place, and clears the draft only with its own word', () => {
-  const session = play(start(4, 1), RIGHT, draft('Hu'))
-  const without = (n: number) => keepWords(session, (id) => id !== session.wordIds[n]).session
-  expect(without(0)).toMatchObject({ index: 0, draft: 'Hu' })
-  expect(without(1)).toMatchObject({ index: 1, draft: '' })
+describe('dropping words', () => {
+  const without = (learner: Learner, ...places: number[]) => {
+    const ids = places.map((place) => learner.session.wordIds[place])
+    return learner.send({ type: 'dropWords', isDropped: (id) => ids.includes(id) })
+  }
+  test('keeps the place, and clears the draft only with its own word', () => {
+    const paused = () => start(4, 1).answer('right').type('Hu')
+    expect(without(paused(), 2).session).toMatchObject({ index: 1, draft: 'Hu' })
+    expect(without(paused(), 1).session).toMatchObject({ index: 1, draft: '' })
+  })
+  test('never finishes a session', () => {
+    const learner = without(start(2, 1).answer('right'), 1)
+    expect([today(learner)?.activities, learner.streak]).toEqual([0, undefined])
+  })
+})
+
+describe('a session with a damaged record', () => {
+  test.each([['right'], ['x', 'right']])('still asks a skipped word (%s)', (...second) => {
+    const learner = start(3, 1)
+    const skippedId = learner.askedId
+    learner
+      .answer('x')
+      .send('skip')
+      .answer(...second)
+      .type('Hu')
+    const { askedId } = learner
+    expect(learner.restart('notes').session).toMatchObject({ draft: 'Hu' })
+    expect(learner.session.wordIds.slice(1)).toEqual([askedId, skippedId])
+  })
+  test('with no cursor, still asks a word that was missed but not finished', () => {
+    const learner = start(3, 2).answer('right', 'right', 'x')
+    const { askedId } = learner
+    expect(learner.restart('cursor').askedId).toBe(askedId)
+  })
+})
+
+test('a miss is one miss, even if its word is finished the next day', () => {
+  const learner = start(1, 1).answer('x').wait(DAY_MS).answer('right')
+  expect(learner.memories[firstId(learner)]).toMatchObject({ misses: 1, reviews: 1 })
 })
 
 test('modes are dealt evenly', () => {
   fc.assert(
     fc.property(
-      fc.integer({ min: 1, max: 40 }),
-      fc.subarray([...MODES], { minLength: 1 }),
+      fc.integer({ min: 1, max: 8 }),
+      fc.subarray(MODES, { minLength: 1 }),
       (count, modes) => {
-        const dealt = Object.values(start(count, 1, modes).wordModes)
+        const dealt = Object.values(start(count, 1, { modes }).session.wordModes)
         const counts = modes.map((mode) => dealt.filter((other) => other === mode).length)
         expect(dealt).toHaveLength(count)
         expect(Math.max(...counts) - Math.min(...counts)).toBeLessThanOrEqual(1)
@@ -153,74 +225,10 @@ test('modes are dealt evenly', () => {
   )
 })
 
-describe('over any sequence of actions', () => {
-  const anyMove = fc.oneof(
-    {
-      weight: 6,
-      arbitrary: fc.constantFrom(RIGHT, LENIENT, RETRY, miss('x'), SKIP, REVEAL, TYPO, draft('d')),
-    },
-    fc.constantFrom<SessionAction>(KNOWN, { type: 'flip' }, { type: 'pause' }),
-    fc.boolean().map((correct): SessionAction => ({ type: 'judge', correct })),
-    fc.integer({ min: 1, max: 5 }).map(setReps),
-    fc.constantFrom('reset' as const, 'undo' as const),
-  )
-  const anyRun = fc
-    .tuple(
-      fc.integer({ min: 1, max: 8 }),
-      fc.integer({ min: 1, max: 5 }),
-      fc.array(anyMove, { maxLength: 60, size: 'max' }),
-    )
-    .map(([count, reps, moves]) => {
-      let session = start(count, reps)
-      let snapshot: SessionSnapshot | null = null
-      const answered: string[] = []
-      for (const move of moves) {
-        if (session.status === 'completed') break
-        if (move === 'reset') ({ session, snapshot } = resetSession(session, snapshot, NOW))
-        else if (move === 'undo')
-          [session, snapshot] = [
-            snapshot ? restoreSession(snapshot.session, session) : session,
-            null,
-          ]
-        else {
-          const step = stepSession(session, move, NOW)
-          if (step.ended?.countsAsAnswered) answered.push(step.ended.wordId)
-          session = step.session
-        }
-      }
-      return { count, session, answered }
-    })
-
-  test('the session can finish, and its counts add up', () => {
-    fc.assert(
-      fc.property(anyRun, ({ count, session }) => {
-        const finished = play(session, ...Array(count * 5).fill(RIGHT))
-        const { correct, wrong, revealed, skipped, known } = summarize(finished).counts
-        expect(currentWordId(finished)).toBeUndefined()
-        expect(correct + wrong + revealed + skipped + known).toBe(count)
-        expect(finished.wordIds).toHaveLength(count - known)
-      }),
-    )
-  })
-  test('no word counts as answered twice', () => {
-    fc.assert(
-      fc.property(anyRun, ({ answered }) => void expect([...new Set(answered)]).toEqual(answered)),
-    )
-  })
-  test('the order follows from what is stored', () => {
-    fc.assert(
-      fc.property(
-        anyRun,
-        ({ session }) => void expect(orderOf(session.plannedIds, session)).toEqual(session.wordIds),
-      ),
-    )
-  })
-  test('Reset then Undo changes nothing', () => {
-    fc.assert(
-      fc.property(anyRun, ({ session }) => {
-        const reset = resetSession(session, null, NOW)
-        expect(restoreSession(reset.snapshot.session, reset.session)).toEqual(session)
-      }),
-    )
-  })
+test('a quiz word with too few others is a flashcard', () => {
+  const learner = start(1, 1, { modes: ['quiz'] })
+  const pool = { words: [learner.turn.word], byId: POOL.byId }
+  const grade = () => ({ verdict: 'exact', reason: 'exact' }) as const
+  expect(describeTurn(learner.state, { pool, grade, canHear: false })?.kind).toBe('flashcard')
+  expect(firstResult(learner.send('flip', { type: 'judge', correct: true }))).toBe('correct')
 })

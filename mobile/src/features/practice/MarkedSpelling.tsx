@@ -40,20 +40,24 @@ interface MarkedSpellingProps {
   expected: string
   /** A miss shows the attempt above the right form. */
   isMiss: boolean
+  /** Marking every letter of an unrelated attempt would say nothing. */
+  isFarOff: boolean
+  isTight: boolean
   kind: 'heading' | 'title'
   onSay?: () => void
 }
 
 export function MarkedSpelling(props: MarkedSpellingProps): ReactElement {
-  const { word, typed, expected, isMiss, kind, onSay } = props
-  // Split Arabic would lose its joins on Android, and marking every letter would say nothing.
-  const difference = word.lang === 'ar' ? null : markDifference(typed, expected, word.lang)
+  const { word, typed, expected, isMiss, isFarOff, isTight, kind, onSay } = props
+  // Split Arabic would lose its joins on Android.
+  const difference =
+    word.lang === 'ar' || isFarOff ? null : markDifference(typed, expected, word.lang)
   const isMarked = difference !== null && difference.typed.some(({ differs }) => !differs)
   return (
     <>
       {isMiss && (
         <Label
-          kind={kind === 'title' ? 'heading' : 'strong'}
+          kind={isTight ? 'strong' : 'heading'}
           color={isMarked ? 'ink-soft' : 'danger-ink'}
           writing={WRITINGS[word.lang]}
           numberOfLines={2}

@@ -19,17 +19,18 @@ function keepFocus(event: MouseEvent): void {
   if ((event.target as Element).tagName !== 'INPUT') event.preventDefault()
 }
 
-function useAutomaticAdvance({ place, advancesAfterMs }: Turn): void {
+function useTimedEvent({ place, counter, timed }: Turn): void {
   const { practice } = useStores()
   const guard = usePressGuard()
+  const { event, afterMs } = timed ?? {}
   useEffect(() => {
-    if (advancesAfterMs === null) return
+    if (!event) return
     const timer = setTimeout(() => {
-      guard?.hold('buttons', HOLD_AFTER_SURPRISE_MS)
-      void practice.send({ type: 'showNext' })
-    }, advancesAfterMs)
+      if (event === 'showNext') guard?.hold('buttons', HOLD_AFTER_SURPRISE_MS)
+      void practice.send({ type: event })
+    }, afterMs)
     return () => clearTimeout(timer)
-  }, [practice, guard, place, advancesAfterMs])
+  }, [practice, guard, place, counter?.done, event, afterMs])
 }
 
 interface PracticeLayoutProps {
@@ -49,7 +50,7 @@ export function PracticeLayout({
   const { place, word } = turn
   const [menuOpen, setMenuOpen] = useState(false)
   const toggleMenu = useCallback(() => setMenuOpen((open) => !open), [])
-  useAutomaticAdvance(turn)
+  useTimedEvent(turn)
   useTurnSpeech(turn, hearing.canHear)
   useHoldOnChange('buttons', `${place} ${turn.showsWord} ${turn.offer}`)
 

@@ -41,7 +41,8 @@ export function PromptCard({ turn, room, toggleMenu, children }: PromptCardProps
   const { word, counter, showsPrompt, showsWord, showsExample } = turn
   const { isCompact, isCramped } = room
   const scroller = useRef<ScrollView>(null)
-  const hasFeedback = showsWord || turn.attempt !== null || turn.letters !== null
+  const hasMessage = turn.attempt !== null && (isCramped || turn.attempt.grade.verdict !== 'exact')
+  const hasFeedback = showsWord || hasMessage || turn.letters !== null
   const example = useMemo(
     () => (showsWord ? word.promptExample : promptExampleOf(word)),
     [word, showsWord],

@@ -1,4 +1,5 @@
 import { hasAppKeys } from '@vocab/core'
+import { specialLettersOf } from '@vocab/core/grading'
 import { useFocusEffect } from 'expo-router'
 import { useCallback, useEffect, type ReactElement } from 'react'
 import type { TextInputSubmitEditingEvent } from 'react-native'
@@ -7,6 +8,7 @@ import { Box } from '@/components/primitives'
 import { TextField } from '@/components/TextField'
 import { useTranslator, WRITINGS } from '@/i18n'
 import { LetterKeys } from './LetterKeys'
+import { OfferButton } from './OfferButton'
 import { PromptCard } from './PromptCard'
 import { TurnFrame } from './TurnFrame'
 import type { TurnProps } from './turnProps'
@@ -14,7 +16,7 @@ import { useAppKeys } from './useAppKeys'
 import { useRoom } from './useRoom'
 import { useTyping } from './useTyping'
 import { WordActions } from './WordActions'
-import { OfferButton, WritingFeedback } from './WritingFeedback'
+import { WritingFeedback } from './WritingFeedback'
 
 /** Stays mounted from one written word to the next, and so do the focus and the keyboard. */
 export function WritingTurn(props: TurnProps): ReactElement {
@@ -66,9 +68,11 @@ export function WritingTurn(props: TurnProps): ReactElement {
       {!urgesKeys && <LetterKeys lang={lang} inOneRow={room.isCompact} field={field} />}
     </Box>
   )
+  // The card is at its smallest then, and the row has room where it holds no letters.
+  const offersInRow = isCramped && (hasKeys || (!offersKeys && specialLettersOf(lang).length === 0))
   const card = (
     <PromptCard {...props} room={room}>
-      <WritingFeedback {...props} room={room} offersInside={!hasKeys || !isCramped} />
+      <WritingFeedback {...props} room={room} offersInside={!offersInRow} />
     </PromptCard>
   )
 
@@ -106,7 +110,7 @@ export function WritingTurn(props: TurnProps): ReactElement {
         </Box>
         <Box className={isCramped ? 'flex-row justify-between gap-1' : 'gap-2'}>
           {isCramped && actions}
-          {hasKeys ? isCramped && <OfferButton {...props} className="shrink" /> : letters}
+          {offersInRow ? <OfferButton {...props} className="shrink" /> : !hasKeys && letters}
           {!isCramped && actions}
         </Box>
       </TurnFrame>

@@ -8,7 +8,11 @@ import {
 } from '@vocab/core/grading'
 import type { Translator } from '@/i18n'
 
-const FAR_OFF: Grade['reason'][] = ['different', 'other_word', 'swapped']
+/** The attempt has little to do with the word, so that its letters are not worth comparing. */
+export const isFarOff = (grade: Grade): boolean =>
+  grade.verdict === 'wrong' && (grade.couldBeSynonym || grade.reason === 'other_word')
+
+const HARD_TO_NAME: Grade['reason'][] = ['different', 'other_word', 'swapped']
 
 const differing = (segments: Segment[]): string =>
   segments
@@ -19,7 +23,7 @@ const differing = (segments: Segment[]): string =>
 
 /** An Arabic word is drawn whole so that its letters join, so its differences are told in words. */
 export function nameLetters({ t }: Translator, grade: Grade, attempt: string, word: Word): string {
-  const isNear = 'expected' in grade && !FAR_OFF.includes(grade.reason)
+  const isNear = 'expected' in grade && !HARD_TO_NAME.includes(grade.reason)
   if (word.lang !== 'ar' || !isNear) return ''
   const difference = markDifference(attempt, grade.expected, 'ar')
   const letters = { typed: differing(difference.typed), right: differing(difference.expected) }

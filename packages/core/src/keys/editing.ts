@@ -36,9 +36,9 @@ export function pressKey({ text, start, end }: FieldText, key: string): FieldTex
   return { text: edited + text.slice(end), start: edited.length, end: edited.length }
 }
 
-/** The keys that write a text. Capitals and punctuation are never needed. */
+/** The keys that write a text. Capitals and closing punctuation are never needed. */
 export const keysFor = (text: string): string[] => [
-  ...disassemble(text.toLowerCase().replace(/[,.!?;:،؟।]/g, '')),
+  ...disassemble(text.toLowerCase().replace(/[.!?;؟।]/g, '')),
 ]
 
 /** The key that leads from what is typed towards the term. */

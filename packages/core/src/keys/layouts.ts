@@ -16,14 +16,14 @@ const rows = (...lines: string[]): LetterKey[][] =>
 export const LAYOUTS = {
   ru: rows(
     'й=y ц=ts у=u к=k е=ye н=n г=g ш=sh щ=shch з=z х=kh ъ="',
-    'ф=f ы=y в=v а=a п=p р=r о=o л=l д=d ж=zh э=e',
-    "я=ya ч=ch с=s м=m и=i т=t ь=' б=b ю=yu ё=yo -",
+    'ф=f ы=y в=v а=a п=p р=r о=o л=l д=d ж=zh э=e ё=yo',
+    "я=ya ч=ch с=s м=m и=i т=t ь=' б=b ю=yu , -",
   ),
   el: rows(
     'ά=á έ=é ή=í ί=í ό=ó ύ=í ώ=ó ϊ=ï ϋ=ï ΐ=ḯ',
     "ς=s ε=e ρ=r τ=t υ=i θ=th ι=i ο=o π=p '",
     'α=a σ=s δ=dh φ=f γ=gh η=i ξ=ks κ=k λ=l',
-    'ζ=z χ=ch ψ=ps ω=o β=v ν=n μ=m -',
+    'ζ=z χ=ch ψ=ps ω=o β=v ν=n μ=m , -',
   ),
   ar: rows(
     'ض=ḍ ص=ṣ ث=th ق=q ف=f غ=gh ع=ʿ ه=h خ=kh ح=ḥ ج=j د=d',

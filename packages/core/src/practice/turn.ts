@@ -54,7 +54,8 @@ export interface Turn {
   awaitsJudgement: boolean
   options: Word[] | null
   chosenId: string | null
-  advancesAfterMs: number | null
+  /** What happens by itself if the learner does nothing. */
+  timed: { event: 'showNext' | 'hideSpelling'; afterMs: number } | null
   /** Changes whenever the word should be spoken anew. Null is silence. */
   speechCue: string | null
   /** Whether it is dictation or a hint, which is spoken even under a screen reader. */
@@ -104,7 +105,9 @@ function finishedTurn({ finished }: PracticeState, session: Session, shared: Sha
     offer: null,
     awaitsJudgement: false,
     chosenId,
-    advancesAfterMs: isWrongChoice ? null : hasMoreToRead ? READ_MS : GLANCE_MS,
+    timed: isWrongChoice
+      ? null
+      : { event: 'showNext', afterMs: hasMoreToRead ? READ_MS : GLANCE_MS },
     speechCue: answeredBy === 'typing' ? `${word.id} finished` : null,
     isSpeechAskedFor: false,
   }
@@ -116,6 +119,9 @@ function openTurn(state: PracticeState, session: Session, shared: Shared, canHea
   const { answeredBy, gives, counts, actions } = rulesOf(kind)
   const isTyped = answeredBy === 'typing'
   const showsWord = help !== null || gives === 'word'
+  // A forgiven spelling, or a form that textbooks also cite, is answered with the headword.
+  const showsSpelling =
+    attempt?.grade.verdict === 'lenient' || attempt?.grade.reason === 'cited_form'
   const isFaded = !showsWord && gives === 'letters'
 
   function message(): TurnMessage | null {
@@ -132,9 +138,8 @@ function openTurn(state: PracticeState, session: Session, shared: Shared, canHea
     isFinished: false,
     progress: { done: index, position: index + Number(counts), total: session.wordIds.length },
     counter: isTyped && counts ? { done: repDone, reps } : null,
-    showsPrompt: showsWord || gives !== 'sound',
-    // A form that textbooks also cite is right, and the headword is shown for it.
-    showsWord: showsWord || attempt?.grade.reason === 'cited_form',
+    showsPrompt: showsWord || showsSpelling || gives !== 'sound',
+    showsWord: showsWord || showsSpelling,
     showsExample: isTyped ? gives === 'word' && !help : showsWord,
     letters: isFaded
       ? fadedLetters(word, reps - repDone)
@@ -144,10 +149,10 @@ function openTurn(state: PracticeState, session: Session, shared: Shared, canHea
     showsSound: isFaded,
     message: message(),
     actions,
-    offer: offerOf(session, kind, word, canHear),
+    offer: showsSpelling ? null : offerOf(session, kind, word, canHear),
     awaitsJudgement: help?.kind === 'flipped',
     chosenId: null,
-    advancesAfterMs: null,
+    timed: showsSpelling ? { event: 'hideSpelling', afterMs: READ_MS } : null,
     speechCue: isSpoken ? [word.id, repDone, occasion].join(' ') : null,
     isSpeechAskedFor: !showsWord && (gives === 'sound' || hintLetters !== null),
   }

@@ -13,6 +13,13 @@ const isAccepted = ({ verdict }: Grade): boolean => verdict === 'exact' || verdi
 export const showNext = (state: PracticeState): PracticeState =>
   state.finished ? { ...state, finished: null, feedback: null } : state
 
+/** An accepted answer's right spelling is shown only for a moment, so that the next one is recall. */
+export function hideSpelling(state: PracticeState): PracticeState {
+  const { feedback, finished } = state
+  if (finished || feedback?.kind !== 'graded' || !isAccepted(feedback.grade)) return state
+  return { ...state, feedback: { ...feedback, grade: { verdict: 'exact', reason: 'exact' } } }
+}
+
 export const refuseLongText = (state: PracticeState): PracticeState => ({
   ...state,
   feedback: { kind: 'graded', grade: { verdict: 'retry', reason: 'too_long' }, typed: '' },

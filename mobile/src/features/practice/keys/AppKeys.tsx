@@ -14,15 +14,16 @@ import { createKeyMarks } from './keyboard'
 const LOW_WINDOW = 740
 const REPEAT_AFTER_MS = 400
 const REPEAT_EVERY_MS = 70
-const FACE = 'flex-1 items-center justify-center rounded-sm border-b-[3px]'
-const PLAIN_FACE = `${FACE} border-line bg-surface`
-const DIM_FACE = `${FACE} border-outline bg-line`
+const FACE = 'flex-1 items-center justify-center rounded-sm border-b-2'
+const PLAIN_FACE = `${FACE} border-outline bg-surface`
+const DIM_FACE = `${FACE} border-outline bg-sunken`
 const LETTER = 'text-[19px] font-semibold leading-[23px] text-ink'
 const SOUND = 'h-[11px] text-[9px] font-semibold leading-[10px] text-ink-soft'
 
 /** Signs that a screen reader passes over. */
 const UNSPOKEN: Record<string, MessageKey> = {
   '-': 'keys.hyphen',
+  ',': 'keys.comma',
   "'": 'keys.apostrophe',
   '\u094D': 'keys.virama',
   '\u093C': 'keys.nukta',
@@ -103,7 +104,7 @@ export const AppKeys = memo(function AppKeys(props: AppKeysProps): ReactElement 
       role="group"
       aria-label={t('keys.title')}
       testID="app-keys"
-      className="bg-sunken p-0.5"
+      className="bg-line p-0.5"
     >
       {letterRows}
       <Box className={`flex-row ${isLow ? 'h-11' : height}`}>
