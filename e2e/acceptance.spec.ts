@@ -43,6 +43,8 @@ test('4. Repetitions to completion', async ({ app }) => {
     await app.answer(term)
   }
   await expect(app.id('rep-counter')).toHaveText('3 of 3')
+  await app.id('second-look').waitFor()
+  await app.answer(term)
   await expect(app.id('summary-correct')).toHaveText('1')
 })
 
@@ -78,6 +80,8 @@ test('7. Undo a reset', async ({ app }) => {
   await app.tap('undo-reset')
   await expect(app.id('progress')).toHaveText('5 / 5')
   await app.page.keyboard.type('s\n')
+  await app.id('second-look').waitFor()
+  await app.finishSession()
   await expect(app.id('summary-correct')).toHaveText('4')
   await expect(app.id('summary-wrong')).toHaveText('1')
 })
@@ -94,8 +98,8 @@ test('8. Mark known', async ({ app }) => {
 })
 
 for (const [name, lastActiveDate, before, after] of [
-  ['9. Streak continues', '2027-03-09', 4, 5],
-  ['10. Streak resets', '2027-03-07', 0, 1],
+  ['9. Streak continues', '2027-03-09', '4-day streak', 5],
+  ['10. Streak resets', '2027-03-07', 'Start a streak', 1],
 ] as const) {
   test(name, async ({ app }) => {
     await app.page.clock.install({ time: '2027-03-10T12:00:00+01:00' })
@@ -103,9 +107,9 @@ for (const [name, lastActiveDate, before, after] of [
       ...profile('en', 'de'),
       streak: { value: { current: 4, best: 4, lastActiveDate } },
     })
-    await expect(app.id('streak')).toHaveText(`${before}-day streak`)
+    await expect(app.id('streak')).toHaveText(before)
     await app.start(1, 1)
-    await app.writeWord()
+    await app.finishSession()
     await app.tap('back-home')
     await expect(app.id('streak')).toHaveText(`${after}-day streak`)
   })

@@ -34,6 +34,9 @@ test('a reload at each state of a word comes back to that state', async ({ app }
   await app.answer('Katze')
   await app.answer('Katze')
   await reload()
+  await app.id('second-look').waitFor()
+  await app.finishSession()
+  await reload()
   await expect(app.id('summary-wrong')).toHaveText('1')
   await expect(app.id('summary-revealed')).toHaveText('1')
 })
@@ -68,8 +71,8 @@ test('a second tab follows newer progress', async ({ app }) => {
 })
 
 test('a second tab that slept never overwrites newer progress', async ({ app }) => {
-  await app.page.addInitScript(() =>
-    addEventListener('storage', (event) => event.stopImmediatePropagation()),
+  await app.page.addInitScript(
+    () => void (BroadcastChannel.prototype.addEventListener = () => undefined),
   )
   await app.resume({ concepts: ['dog', 'cat', 'water'], reps: 1 })
   const second = await app.inNewTab()
@@ -85,21 +88,15 @@ test('a second tab that slept never overwrites newer progress', async ({ app }) 
 test('with storage full, practice goes on and is saved once there is room', async ({ app }) => {
   await app.resume({ concepts: ['dog', 'cat'], reps: 1 })
   await app.page.evaluate(() => {
-    for (let size = 1 << 23, n = 0; size >= 1; n += 1) {
-      try {
-        localStorage.setItem(`filler${n}`, 'x'.repeat(size))
-      } catch {
-        size >>= 1
-      }
+    const { put } = IDBObjectStore.prototype
+    Object.assign(window, { makeRoom: () => (IDBObjectStore.prototype.put = put) })
+    IDBObjectStore.prototype.put = () => {
+      throw new DOMException('The disk is full', 'QuotaExceededError')
     }
   })
   await app.writeWord()
   await expect(app.id('storage-failed')).toBeVisible()
-  await app.page.evaluate(() =>
-    Object.keys(localStorage).forEach(
-      (key) => key.startsWith('filler') && localStorage.removeItem(key),
-    ),
-  )
+  await app.page.evaluate('makeRoom() && 0')
   await app.page.getByRole('button', { name: 'Try again' }).click()
   await expect(app.id('storage-failed')).toBeHidden()
   await app.page.reload()
@@ -125,7 +122,7 @@ test.describe(() => {
         throw new Error('A fault while drawing')
       }
     })
-    await app.tap('practice-menu')
+    await app.tap('reveal')
     await expect(app.text('Something went wrong')).toBeVisible()
     await app.page.evaluate('mend()')
     await app.tap('back-home', 'resume-session')
@@ -141,7 +138,7 @@ test.describe('the streak', () => {
   })
   async function finishSession(app: App, expected: number) {
     await app.start(1, 1)
-    await app.writeWord()
+    await app.finishSession()
     await app.tap('back-home')
     await expect(app.id('streak')).toHaveText(`${expected}-day streak`)
   }
@@ -155,10 +152,10 @@ test.describe('the streak', () => {
     await app.page.clock.fastForward('15:00')
     await finishSession(app, 6)
     await app.page.clock.fastForward('24:00:00')
-    await expect(app.id('today')).toHaveText('Today 0 / 10')
+    await expect(app.id('today')).toHaveText('Today 0 / 12')
     await expect(app.id('streak')).toHaveText('6-day streak')
     await app.page.clock.fastForward('24:00:00')
-    await expect(app.id('streak')).toHaveText('0-day streak')
+    await expect(app.id('streak')).toHaveText('Start a streak')
   })
 
   test('holds across the 25-hour day, and restarts when the clock was far wrong', async ({

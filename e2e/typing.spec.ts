@@ -1,5 +1,5 @@
 import { expect, test } from './support/test'
-import { pausedSession, poolOf } from './support/seeds'
+import { pausedSession, poolOf, profile } from './support/seeds'
 
 for (const [target, concept, stages] of [
   ['ja', 'cat', ['n', 'ね', 'ねk', 'ねこ', '猫']],
@@ -37,6 +37,25 @@ for (const [target, concept, stages] of [
     }
   })
 }
+
+test('an input method that commits just after Check leaves the field empty', async ({
+  app,
+  context,
+}) => {
+  await app.page.clock.install()
+  await app.resume({ target: 'ko', concepts: ['water'], reps: 3 })
+  await app.id('check').click({ trial: true })
+  await app.page.clock.pauseAt(await app.page.evaluate(() => Date.now() + 1000))
+  const devTools = await context.newCDPSession(app.page)
+  await devTools.send('Input.imeSetComposition', { text: '물', selectionStart: 1, selectionEnd: 1 })
+  await app.id('check').dispatchEvent('click')
+  await devTools.send('Input.insertText', { text: '물' })
+  await app.page.clock.resume()
+  await expect(app.id('rep-counter')).toHaveText('1 of 3')
+  await expect(app.field).toHaveValue('')
+  await app.page.reload()
+  await expect(app.field).toHaveValue('')
+})
 
 test('a dead key composes its letter', async ({ app, context }) => {
   await app.resume({ concepts: ['door'] })
@@ -104,7 +123,7 @@ test('a retry says why and keeps the text, and an empty Enter dismisses nothing'
 }) => {
   await app.resume({ target: 'ru', concepts: ['house'] })
   await app.answer('ljv')
-  await expect(app.id('verdict-retry')).toContainText('Add a keyboard for Russian')
+  await expect(app.id('verdict-retry')).toContainText('add a keyboard for Russian')
   await expect(app.field).toHaveValue('ljv')
   await app.answer('дон')
   await app.page.keyboard.press('Enter')
@@ -153,8 +172,27 @@ test('a pasted megabyte is refused and costs nothing', async ({ app, context }) 
   expect(await app.stored()).not.toContain('xxx')
 })
 
+test('a megabyte pasted into search is refused, and the search goes on', async ({
+  app,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write'])
+  await app.open(profile('en', 'de'), '/words')
+  await app.id('search').fill('Hu')
+  await app.page.evaluate(() => navigator.clipboard.writeText('x'.repeat(1e6)))
+  await app.page.keyboard.press('ControlOrMeta+V')
+  await expect(app.id('too-long')).toContainText('at most 200 characters')
+  await app.page.keyboard.type('nd')
+  await expect(app.id('word-term').first()).toHaveText('Hund')
+})
+
 test('a whole mixed session needs no pointer', async ({ app }) => {
   const { keyboard } = app.page
+  const pressEnter = () =>
+    app.page
+      .locator('html[data-held=""]')
+      .waitFor()
+      .then(() => keyboard.press('Enter'))
   async function pressByTab(testId: string) {
     const target = app.id(testId)
     for (
@@ -164,7 +202,7 @@ test('a whole mixed session needs no pointer', async ({ app }) => {
     ) {
       await keyboard.press('Tab')
     }
-    await keyboard.press('Enter')
+    await pressEnter()
   }
   await app.open(
     pausedSession({ concepts: ['dog', 'cat', 'water'], modes: ['writing', 'flashcard', 'quiz'] }),
@@ -175,15 +213,17 @@ test('a whole mixed session needs no pointer', async ({ app }) => {
   await keyboard.type('Hund\n\n')
   for (const control of ['flip', 'knew-it']) {
     await expect(app.id(control)).toBeFocused()
-    await keyboard.press('Enter')
+    await pressEnter()
   }
   await expect(app.id('quiz-options')).toBeFocused()
   await keyboard.press('Enter')
   await expect(app.id('next')).toBeHidden()
   await keyboard.press('Tab')
-  await keyboard.press('Enter')
+  await pressEnter()
   await expect(app.id('next')).toBeFocused()
-  await keyboard.press('Enter')
+  await pressEnter()
+  await expect(app.id('second-look')).toBeVisible()
+  await keyboard.type('Hund\n\n')
   await pressByTab('back-home')
   await expect(app.id('last-summary')).toBeVisible()
 })
@@ -204,7 +244,13 @@ for (const [phone, width, height] of [
     for (const id of [...controls, 'attempt', 'shown-answer', 'verdict-wrong', 'typo']) {
       await expect(app.id(id)).toBeInViewport({ ratio: 0.95 })
     }
+    await expect(app.id('reveal')).toHaveText('Reveal')
     await app.tap('practice-menu')
     for (const id of controls) await expect(app.id(id)).toBeInViewport({ ratio: 0.95 })
+    await app.tap('reset-session')
+    await app.answer('écolle')
+    for (const id of ['undo-reset', 'shown-answer', 'verdict-wrong']) {
+      await expect(app.id(id)).toBeInViewport({ ratio: 0.95 })
+    }
   })
 }

@@ -52,7 +52,7 @@ const SCRIPTS = fc.sample(
     ),
     { minLength: 40, maxLength: 50 },
   ),
-  { seed: 20270106, numRuns: 22 },
+  { seed: 20270106, numRuns: 25 },
 )
 
 /** Plays until the device dies, and gives the data as it stood after each move that was shown. */

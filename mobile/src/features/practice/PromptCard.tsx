@@ -25,7 +25,7 @@ function TurnTag({ kind, isNew }: { kind: TurnKind; isNew: boolean }): ReactElem
   return (
     <Box className="shrink flex-row flex-wrap gap-1 py-1">
       <Tag tone="select" icon={MODE_ICONS[mode]} label={t(`mode.${mode}`)} testID="current-mode" />
-      {isNew && <Tag tone="good" icon="seedling" label={t('stage.new')} testID="new-word" />}
+      {isNew && <Tag tone="good" icon="seedling" label={t('stage.new')} testID="new-tag" />}
     </Box>
   )
 }
