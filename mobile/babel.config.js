@@ -1,4 +1,7 @@
 module.exports = (api) => ({
   presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
-  plugins: api.env('test') ? ['dynamic-import-node'] : [],
+  plugins: [
+    api.env('test') && 'dynamic-import-node',
+    api.caller((caller) => caller?.platform === 'web') && './plugins/directWebExports',
+  ].filter(Boolean),
 })
