@@ -1,4 +1,4 @@
-import { LocaleProvider, Stack } from 'expo-router'
+import { LocaleProvider } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import { useState, type ReactElement } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -6,14 +6,13 @@ import { Directed } from '@/components/Directed'
 import { Placeholder } from '@/components/Placeholder'
 import { PlatformRoot } from '@/components/PlatformRoot'
 import { Box } from '@/components/primitives'
-import { usePalette } from '@/components/usePalette'
-import { useReducedMotion } from '@/components/useReducedMotion'
 import { WritingContext } from '@/components/writing'
 import { useTranslator, WRITINGS } from '@/i18n'
 import { systemClock } from '@/services/clock'
 import { openDeviceStorage } from '@/services/storage/deviceStorage'
 import { createStores } from '@/stores/createStores'
 import { StoresContext, useProfile, useSaved } from '@/stores/useStores'
+import { ScreenStack } from './ScreenStack'
 import { StorageNotice } from './StorageNotice'
 import { useStartUp } from './useStartUp'
 
@@ -22,30 +21,13 @@ import { useStartUp } from './useStartUp'
 const AFTER_ONBOARDING = [
   'sign-in', '(tabs)', 'setup', 'practice', 'summary', 'word/[id]', 'favorites', 'languages', 'paywall',
 ]
+const ONBOARDING = ['onboarding']
 
 function Screens(): ReactElement {
-  const hasProfile = useProfile() !== undefined
-  const animation = useReducedMotion() ? 'none' : 'default'
-  return (
-    <Stack
-      screenOptions={{
-        headerShown: false,
-        animation,
-        contentStyle: { backgroundColor: usePalette().page },
-        // From iOS 26 a swipe anywhere goes back, unless it is kept to the edge.
-        fullScreenGestureEnabled: false,
-      }}
-    >
-      <Stack.Protected guard={hasProfile}>
-        {AFTER_ONBOARDING.map((name) => (
-          // The app's own keys reach the edge, so Practice is left only by its button.
-          <Stack.Screen key={name} name={name} options={{ gestureEnabled: name !== 'practice' }} />
-        ))}
-      </Stack.Protected>
-      <Stack.Protected guard={!hasProfile}>
-        <Stack.Screen name="onboarding" />
-      </Stack.Protected>
-    </Stack>
+  return useProfile() ? (
+    <ScreenStack open={AFTER_ONBOARDING} closed={ONBOARDING} />
+  ) : (
+    <ScreenStack open={ONBOARDING} closed={AFTER_ONBOARDING} />
   )
 }
 

@@ -5,9 +5,6 @@ import { launch } from '@/stores/launch'
 import { useProfile, useSaved, useStores } from '@/stores/useStores'
 import { catchUpInBackground } from './laterScreen'
 
-/** Long enough for the first screen to paint before anything else is fetched. */
-const PREFETCH_DELAY_MS = 50
-
 void preventAutoHideAsync()
 
 /** True once the saved data and the interface's language are loaded. */
@@ -29,8 +26,9 @@ export function useStartUp(): boolean {
     void hideAsync()
     // Firefox asks the learner, so this waits until there is something to keep.
     if (targetLang) stores.storage.askToPersist?.()
-    const timer = setTimeout(() => catchUpInBackground(stores), PREFETCH_DELAY_MS)
-    return () => clearTimeout(timer)
+    // With the frame that shows the first screen, so that nothing fetched can hold it up.
+    const frame = requestAnimationFrame(() => void catchUpInBackground(stores))
+    return () => cancelAnimationFrame(frame)
   }, [stores, isReady, nativeLang, targetLang])
 
   return isReady
