@@ -26,6 +26,18 @@ const MANIFEST = {
   ),
 }
 
+/** The page and the browser's bar have the theme's colour before any other file has loaded. */
+function colorPage(file: string): void {
+  const tags = Object.entries(palettes).map(([scheme, { page }]) => {
+    const media = `media="(prefers-color-scheme: ${scheme})"`
+    return `<meta name="theme-color" ${media} content="${page}"><style ${media}>html{background:${page}}</style>`
+  })
+  writeFileSync(
+    file,
+    readFileSync(file, 'utf8').replace(/<meta name="theme-color".*?>/, tags.join('')),
+  )
+}
+
 async function compress(file: string): Promise<void> {
   const content = readFileSync(file)
   const brotliOptions = { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }
@@ -35,6 +47,7 @@ async function compress(file: string): Promise<void> {
 
 async function buildWeb(): Promise<void> {
   expoExport(['web'], outputDir)
+  colorPage(path.join(outputDir, 'index.html'))
   writeFileSync(path.join(outputDir, 'manifest.webmanifest'), JSON.stringify(MANIFEST))
   await buildServiceWorker(outputDir)
   const files = readdirSync(outputDir, { recursive: true, encoding: 'utf8' })

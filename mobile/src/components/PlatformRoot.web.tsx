@@ -1,6 +1,11 @@
-import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react'
+import {
+  useEffect,
+  useLayoutEffect,
+  useState,
+  type PropsWithChildren,
+  type ReactElement,
+} from 'react'
 import { createPressGuard, PressGuardContext, type Hold } from './pressGuard'
-import { usePalette } from './usePalette'
 import { useWriting } from './writing'
 
 /** The style sheet lets the pointer pass through what is held, so that it does not even sink. */
@@ -18,13 +23,9 @@ function dropRepeatedEnter(event: KeyboardEvent): void {
 /** It leaves out the phone's keyboard root, which would bring Reanimated. */
 export function PlatformRoot({ children }: PropsWithChildren): ReactElement {
   const writing = useWriting()
-  const { page } = usePalette()
   const [guard] = useState(() => createPressGuard(showHold))
-  useEffect(() => void Object.assign(document.documentElement, writing), [writing])
-  useEffect(
-    () => document.querySelector('meta[name=theme-color]')?.setAttribute('content', page),
-    [page],
-  )
+  // Before the paint, since a change of language or direction lays the whole page out again.
+  useLayoutEffect(() => void Object.assign(document.documentElement, writing), [writing])
   useEffect(() => {
     window.addEventListener('keydown', dropRepeatedEnter, true)
     return () => window.removeEventListener('keydown', dropRepeatedEnter, true)
