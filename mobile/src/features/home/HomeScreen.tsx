@@ -1,5 +1,5 @@
 import type { Pool } from '@vocab/words'
-import type { ReactElement } from 'react'
+import { useDeferredValue, type ReactElement } from 'react'
 import { Button } from '@/components/Button'
 import { Notice } from '@/components/Notice'
 import { Page } from '@/components/Page'
@@ -20,6 +20,8 @@ function Home({ profile, pool }: { profile: Profile; pool: Pool | null }): React
   const { failed } = usePool()
   const standing = useStanding(pool)
   const today = useToday(standing)
+  // Today's counts paint before the cards below them are drawn.
+  const laterStanding = useDeferredValue(standing)
   return (
     <Page inTabs testID="home">
       <StreakBar today={today} />
@@ -37,7 +39,7 @@ function Home({ profile, pool }: { profile: Profile; pool: Pool | null }): React
       )}
       <Shortcuts />
       <LastSessionCard />
-      {standing && <PoolProgress standing={standing} />}
+      {laterStanding && <PoolProgress standing={laterStanding} />}
     </Page>
   )
 }
