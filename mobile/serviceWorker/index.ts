@@ -1,6 +1,7 @@
 import type { LanguagePair } from '@vocab/core'
 import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching'
 import { NavigationRoute, registerRoute } from 'workbox-routing'
+import { adoptTabs, handOverToNextVersion, TAKE_OVER } from './handOver'
 import { createPairCopy } from './pairCopy'
 
 declare const self: ServiceWorkerGlobalScope
@@ -11,18 +12,29 @@ declare const LANGUAGE_FILES: string[]
 const pairCopy = createPairCopy(LANGUAGE_FILES)
 
 precacheAndRoute(APP_FILES)
-registerRoute(({ url }) => LANGUAGE_FILES.includes(url.pathname), pairCopy.respond)
+registerRoute(
+  ({ url }) => LANGUAGE_FILES.includes(url.pathname),
+  async ({ request, event }) => {
+    const response = (await pairCopy.find(request)) ?? (await fetch(request))
+    if (response.status === 404) event.waitUntil(handOverToNextVersion())
+    return response
+  },
+)
 registerRoute(
   new NavigationRoute(createHandlerBoundToURL('/index.html'), { denylist: [/^\/health$/] }),
 )
 
-// Nothing skips waiting: a new version takes over once every tab is closed, never under a session.
+// Unless it is asked to take over, a new version waits until every tab is closed.
 self.addEventListener('install', (event) =>
   event.waitUntil(pairCopy.install({ isUpdate: self.registration.active !== null })),
 )
 self.addEventListener('activate', (event) =>
-  event.waitUntil(Promise.all([pairCopy.dropOtherVersions(), self.clients.claim()])),
+  event.waitUntil(Promise.all([pairCopy.dropOtherVersions(), adoptTabs()])),
 )
 self.addEventListener('message', (event) =>
-  event.waitUntil(pairCopy.follow(event.data as LanguagePair | null)),
+  event.waitUntil(
+    event.data === TAKE_OVER
+      ? self.skipWaiting()
+      : pairCopy.follow(event.data as LanguagePair | null),
+  ),
 )

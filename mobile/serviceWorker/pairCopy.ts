@@ -12,7 +12,7 @@ interface PairCopy {
   /** Takes the page's word for the pair. Null, from a page without a profile, drops nothing. */
   follow(pair: LanguagePair | null): Promise<void>
   dropOtherVersions(): Promise<void>
-  respond(options: { request: Request }): Promise<Response>
+  find(request: Request): Promise<Response | undefined>
 }
 
 /** Undefined until a page has reported. Version 1.0's pages never do. */
@@ -57,7 +57,6 @@ export function createPairCopy(languageFiles: string[]): PairCopy {
       }),
     // Not in turn: pages wait for activation, and must not wait for a download.
     dropOtherVersions: () => dropAllBut((file) => languageFiles.includes(file)),
-    respond: async ({ request }) =>
-      (await caches.match(request, { cacheName: CACHE_NAME, ignoreVary: true })) ?? fetch(request),
+    find: (request) => caches.match(request, { cacheName: CACHE_NAME, ignoreVary: true }),
   }
 }
