@@ -1,5 +1,5 @@
 import { chromium } from '@playwright/test'
-import { mkdtempSync, readFileSync, rmSync } from 'node:fs'
+import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import formatOne from '../mobile/tests/format-1.json'
@@ -78,10 +78,12 @@ test('data from a newer version is left untouched, and the screen says to update
   expect(await app.records()).toEqual(Object.fromEntries(records))
 })
 
-async function restore(app: App, buffer: Buffer) {
+async function restore(app: App, content: Buffer) {
+  const file = test.info().outputPath('backup.json')
+  writeFileSync(file, content)
   const choosing = app.page.waitForEvent('filechooser')
   await app.tap('restore-backup')
-  await (await choosing).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer })
+  await (await choosing).setFiles(file)
 }
 
 test('a backup moves a learner to a fresh browser, without Premium', async ({ app, browser }) => {
@@ -121,7 +123,7 @@ test('a backup moves a learner to a fresh browser, without Premium', async ({ ap
   await expect(fresh.id('known-count')).toHaveText('1')
   await expect(fresh.id('review-chart')).toHaveAttribute('aria-label', /^Mar 10: 2;/)
   await fresh.tap('tab-home')
-  await expect(fresh.id('lock')).toBeVisible()
+  await expect(fresh.id('home').getByTestId('lock')).toBeVisible()
   await fresh.tap('resume-session')
   await expect(fresh.id('prompt')).toHaveText(prompt!)
   await expect(fresh.field).toHaveValue('hau')

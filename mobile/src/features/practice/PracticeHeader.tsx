@@ -61,7 +61,7 @@ export function PracticeHeader(props: TurnPartProps): ReactElement {
   const { t } = useTranslator()
   const { practice } = useStores()
   const { done, position, total } = turn.progress
-  const showsUndo = useUndoOffer() !== null && room.isCompact
+  const showsUndo = useUndoOffer() !== null && room.isShort
   const exit = useCallback(() => practice.send({ type: 'pause' }).then(goHome), [practice])
   return (
     <Box className={`flex-row items-center ${room.isCramped ? 'gap-1' : 'gap-2'}`}>

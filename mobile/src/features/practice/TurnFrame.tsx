@@ -14,13 +14,13 @@ interface TurnFrameProps extends TurnPartProps {
 
 /** The menu and Undo take their room from the card, so that no control moves under a finger. */
 export function TurnFrame({ onLayout, card, children, ...props }: TurnFrameProps): ReactElement {
-  const { isCramped, isCompact } = props.room
-  const spacing = isCramped ? 'gap-1 px-2 py-1' : isCompact ? 'gap-2 px-3 py-2' : 'gap-3 px-4 py-3'
+  const { isCramped, isShort } = props.room
+  const spacing = isCramped ? 'gap-1 px-2 py-1' : isShort ? 'gap-2 px-3 py-2' : 'gap-3 px-4 py-3'
   return (
     <View testID="turn" className={`flex-1 ${spacing}`} onLayout={onLayout}>
       <PracticeHeader {...props} />
       {card}
-      {!isCompact && <UndoBar />}
+      {!isShort && <UndoBar />}
       {props.menuOpen && <PracticeMenu {...props} />}
       {children}
     </View>

@@ -65,7 +65,7 @@ export function WritingTurn(props: TurnProps): ReactElement {
   const letters = (
     <Box className={`flex-row gap-1 ${isCramped ? 'flex-1' : ''}`}>
       {keysButton}
-      {!urgesKeys && <LetterKeys lang={lang} inOneRow={room.isCompact} field={field} />}
+      {!urgesKeys && <LetterKeys lang={lang} inOneRow={room.isShort} field={field} />}
     </Box>
   )
   // The card is at its smallest then, and the row has room where it holds no letters.

@@ -5,8 +5,10 @@ import { useWindowDimensions, type LayoutChangeEvent } from 'react-native'
 export interface Room {
   /** Feedback takes the place of the prompt's example. */
   dropsExample: boolean
-  /** The prompt shares a line with the counter, and the letter keys keep to one row. */
+  /** The prompt shares a line with the counter. */
   isCompact: boolean
+  /** The letter keys keep to one row, and Undo moves into the header. */
+  isShort: boolean
   /** Skip and Mark known lose their labels, and all buttons share one row. */
   isCramped: boolean
 }
@@ -29,7 +31,12 @@ export function useRoom(menuOpen: boolean): MeasuredRoom {
   const height = (measured ?? windowHeight) / Math.sqrt(fontScale)
   const left = height - (menuOpen ? MENU_HEIGHT : 0)
   return {
-    room: { dropsExample: left < 640, isCompact: height < 540, isCramped: height < 400 },
+    room: {
+      dropsExample: left < 640,
+      isCompact: left < 540,
+      isShort: height < 600,
+      isCramped: height < 400,
+    },
     onLayout,
   }
 }
