@@ -67,7 +67,7 @@ function readingProblem(lang: LangCode, term: string, readings: string[]): strin
   const characters = [...term.replace(/\P{L}/gu, '')].length
   const fits = (reading: string): boolean =>
     PINYIN_SYLLABLES.test(reading) &&
-    [characters, characters - Number(term.includes('儿'))].includes(reading.split(' ').length)
+    [characters, characters - Number(/[儿兒]/.test(term))].includes(reading.split(' ').length)
   const isRead = readings.length > 0 && readings.every(fits)
   return isRead ? [] : [`${term} needs pinyin, a syllable a character`]
 }

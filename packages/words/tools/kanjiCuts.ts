@@ -1,5 +1,5 @@
 import { withoutMarks } from '@vocab/core'
-import { possibleCuts, readKanjiRuns, type Cut } from '../../core/src/grading/kanji'
+import { possibleCuts, readKanjiRuns, type Cut } from '@vocab/core/grading'
 import { synonymsOf, type Cell } from './source'
 
 const ROUNDS = 3

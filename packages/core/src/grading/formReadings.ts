@@ -4,7 +4,7 @@ import { hasKanji, readKanjiRuns } from './kanji'
 // prettier-ignore
 const CHINESE_AFFIXES: Record<string, string> = {
   的: 'de', 地: 'de', 得: 'de', 了: 'le', 着: 'zhe', 过: 'guo', 们: 'men', 子: 'zi', 个: 'ge',
-  儿: 'r', 不: 'bù', 没: 'méi', 很: 'hěn', 一: 'yī', 下: 'xià', 在: 'zài', 第: 'dì',
+  儿: 'r', 兒: 'r', 不: 'bù', 没: 'méi', 很: 'hěn', 一: 'yī', 下: 'xià', 在: 'zài', 第: 'dì',
 }
 
 function pinyinOf(form: string, word: Spelling, reading: string): string | null {

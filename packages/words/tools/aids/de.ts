@@ -1,5 +1,5 @@
 import type { PartOfSpeech } from '@vocab/core'
-import { germanPlurals } from '../../../core/src/grading/forms/de'
+import { germanPlurals } from '@vocab/core/grading'
 import type { Cell } from '../source'
 import type { ReadingAids } from './readingAids'
 

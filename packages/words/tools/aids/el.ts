@@ -1,6 +1,5 @@
 import type { PartOfSpeech } from '@vocab/core'
-import { splitVerbPhrase } from '../../../core/src/grading/forms/el'
-import { regularAorist } from '../../../core/src/grading/forms/elVerbStems'
+import { regularAorist, splitVerbPhrase } from '@vocab/core/grading'
 import type { Cell } from '../source'
 import { romanizeGreek } from './elRomanize'
 import type { GrammarKind, ReadingAids } from './readingAids'

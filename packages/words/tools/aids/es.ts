@@ -1,5 +1,5 @@
 import type { PartOfSpeech } from '@vocab/core'
-import { conjugateSpanish } from '../../../core/src/grading/forms/esVerbs'
+import { conjugateSpanish } from '@vocab/core/grading'
 import type { Cell } from '../source'
 import { namedGrammar } from './namedGrammar'
 import type { ReadingAids } from './readingAids'

@@ -1,7 +1,11 @@
 import type { PartOfSpeech } from '@vocab/core'
-import { frenchFeminines, frenchPlurals } from '../../../core/src/grading/forms/fr'
-import { conjugateFrench } from '../../../core/src/grading/forms/frConjugation'
-import { splitFrenchVerb, withFrenchPronoun } from '../../../core/src/grading/forms/frVerbs'
+import {
+  conjugateFrench,
+  frenchFeminines,
+  frenchPlurals,
+  splitFrenchVerb,
+  withFrenchPronoun,
+} from '@vocab/core/grading'
 import type { Cell } from '../source'
 import type { ReadingAids } from './readingAids'
 

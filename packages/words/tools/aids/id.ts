@@ -1,5 +1,5 @@
 import type { PartOfSpeech } from '@vocab/core'
-import { indonesianStem } from '../../../core/src/grading/forms/id'
+import { indonesianStem } from '@vocab/core/grading'
 import type { Cell } from '../source'
 import type { ReadingAids } from './readingAids'
 

@@ -1,7 +1,5 @@
 import type { PartOfSpeech } from '@vocab/core'
-import { italianPlurals } from '../../../core/src/grading/forms/it'
-import { conjugateItalian } from '../../../core/src/grading/forms/itConjugation'
-import { splitItalianVerb } from '../../../core/src/grading/forms/itVerbs'
+import { conjugateItalian, italianPlurals, splitItalianVerb } from '@vocab/core/grading'
 import type { Cell } from '../source'
 import type { ReadingAids } from './readingAids'
 

@@ -1,5 +1,5 @@
 import type { PartOfSpeech } from '@vocab/core'
-import { basesOf } from '../../../core/src/grading/forms/jaVerbs'
+import { basesOf } from '@vocab/core/grading'
 import type { Cell } from '../source'
 import { romanizeJapanese } from './jaRomaji'
 import type { ReadingAids } from './readingAids'

@@ -1,4 +1,4 @@
-import type { PartOfSpeech } from '@vocab/core'
+import { toHiragana, type PartOfSpeech } from '@vocab/core'
 
 const VOWELS = 'aiueo'
 // prettier-ignore
@@ -29,19 +29,17 @@ const LAST_WORD = /(?<=[^ ]{2})(する)$|(?<=[てで])(いる|くる|いく|み�
 const SURU_STATE = new RegExp(`(?<=${CONTENT}{2})(した|して|されて)(?= |$)`, 'u')
 const LAST_PARTICLE = new RegExp(`(?<=${CONTENT}|なた|たち|ら)([のにでへもは])$`, 'u')
 
-const toHiragana = (text: string): string =>
-  text.replace(/[ァ-ヴ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) - 0x60))
-
 function soundOf(kana: string): string {
-  const [consonant, row] = Object.entries(ROWS).find(([, list]) => list.includes(kana)) ?? []
-  return IRREGULAR[kana] ?? (row ? consonant + VOWELS[row.indexOf(kana)] : kana)
+  const [consonant = '', row] = Object.entries(ROWS).find(([, list]) => list.includes(kana)) ?? []
+  return IRREGULAR[kana] ?? (row ? consonant + VOWELS.charAt(row.indexOf(kana)) : kana)
 }
 
-function syllableOf([kana, small]: string): string {
+function syllableOf([kana = '', small]: string): string {
   const sound = soundOf(kana)
   if (small === undefined) return sound
   const consonant = { u: 'w', i: 'y' }[sound] ?? sound.slice(0, -1)
-  return consonant + (/^(sh|ch|j)/.test(sound) ? SMALL[small].slice(-1) : SMALL[small])
+  const glide = SMALL[small] ?? ''
+  return consonant + (/^(sh|ch|j)/.test(sound) ? glide.slice(-1) : glide)
 }
 
 /** Kana of one morpheme, with ん as N and っ as Q. Hepburn leaves ii and ei as they are. */

@@ -1,6 +1,6 @@
 import { romanize } from 'koroman'
 import type { PartOfSpeech } from '@vocab/core'
-import { politeKorean } from '../../../core/src/grading/forms/ko'
+import { politeKorean } from '@vocab/core/grading'
 import type { Cell } from '../source'
 import type { ReadingAids } from './readingAids'
 

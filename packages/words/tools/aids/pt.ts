@@ -1,6 +1,5 @@
 import type { PartOfSpeech } from '@vocab/core'
-import { inflectPortuguese } from '../../../core/src/grading/forms/pt'
-import { conjugatePortuguese } from '../../../core/src/grading/forms/ptVerbs'
+import { conjugatePortuguese, inflectPortuguese } from '@vocab/core/grading'
 import type { Cell } from '../source'
 import { namedGrammar } from './namedGrammar'
 import type { ReadingAids } from './readingAids'

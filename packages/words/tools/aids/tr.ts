@@ -1,7 +1,5 @@
 import type { PartOfSpeech } from '@vocab/core'
-import { declineTurkish } from '../../../core/src/grading/forms/tr'
-import { addSuffix } from '../../../core/src/grading/forms/turkishSuffixes'
-import { turkishAorist } from '../../../core/src/grading/forms/turkishVerbs'
+import { addSuffix, declineTurkish, turkishAorist } from '@vocab/core/grading'
 import type { Cell } from '../source'
 import type { ReadingAids } from './readingAids'
 

@@ -90,6 +90,7 @@ const reading: Measure = (lang, dir) => {
   })
 }
 
+/** A list only lowers a level, so a word agrees unless it is harder than its band allows. */
 const level: Measure = (lang, dir) => {
   const levelsByBand = LEVELS_BY_BAND[lang]
   if (!levelsByBand) return []
@@ -98,7 +99,7 @@ const level: Measure = (lang, dir) => {
   return readWordCells(lang).flatMap((cell) => {
     const given = lookUp(cell).flatMap(({ band }) => levelsByBand[band] ?? [])
     const own = levels.get(cell.id)
-    const agrees = given.some((listed) => listed === own)
+    const agrees = given.some((listed) => own !== undefined && own <= listed)
     return given.length === 0 ? [] : [finding(cell, agrees, `${own}, listed as ${given.join()}`)]
   })
 }

@@ -33,7 +33,7 @@ const LAST_KANA: Record<string, string> = { っ: 'る', い: 'く', ん: 'む', 
 function stateForms(term: string, classes: readonly string[]): string[] | undefined {
   const [, stem, plain, voiced] = STATE.exec(term) ?? []
   if (stem === undefined) return undefined
-  const sound = plain ?? voiced
+  const sound = plain ?? voiced ?? ''
   const last = classes.find((name) => name.startsWith('from:'))?.slice(-1) ?? LAST_KANA[sound]
   return conjugate(stem + (last ?? 'る'), last !== undefined && last !== 'する')
 }

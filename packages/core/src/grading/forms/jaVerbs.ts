@@ -49,7 +49,7 @@ function godanBases(verb: string): VerbBases | undefined {
   const stem = verb.slice(0, -1)
   const row = GODAN[verb.slice(-1)]
   if (!row) return undefined
-  const [a, i, e, o] = withEndings(stem, [...row[0]])
+  const [a = '', i = '', e = '', o = ''] = withEndings(stem, [...row[0]])
   const polite = HONORIFIC.test(verb) ? `${stem}い` : i
   const isAru = ARU.test(verb)
   return {
@@ -78,7 +78,7 @@ const suruBases = (noun: string): VerbBases => ({
 
 function kuruBases(verb: string): VerbBases {
   const vowels = verb.endsWith('来る') ? '来来来' : 'こきく'
-  const [ko, ki, ku] = withEndings(verb.slice(0, -2), [...vowels])
+  const [ko = '', ki = '', ku = ''] = withEndings(verb.slice(0, -2), [...vowels])
   return {
     ...ichidanBases(ko),
     polite: ki,

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
 import { gunzipSync } from 'node:zlib'
-import { unvowelled } from '../../../../core/src/grading/forms/arSpelling'
+import { unvowelled } from '@vocab/core/grading'
 import { romanizeArabic } from '../../aids/arRomanization'
 import type { Cell } from '../../source'
 

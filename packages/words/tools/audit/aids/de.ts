@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs'
-import { germanPlurals } from '../../../../core/src/grading/forms/de'
+import { germanPlurals } from '@vocab/core/grading'
 import type { Cell } from '../../source'
 
 /** Frank Richter's Ding dictionary, from Debian's trans-de-en. */

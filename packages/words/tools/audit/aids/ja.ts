@@ -1,5 +1,6 @@
 // Needs Debian's edict, mecab and mecab-ipadic-utf8.
 import { execFileSync } from 'node:child_process'
+import { toKatakana } from '@vocab/core'
 import { japaneseAids, politeFormOf } from '../../aids/ja'
 import { joinSounds, spellOut } from '../../aids/jaRomaji'
 import { readConcepts, synonymsOf, type Cell } from '../../source'
@@ -15,9 +16,6 @@ interface Morpheme {
 
 const HAN = /\p{sc=Han}/u
 
-const toKatakana = (text: string): string =>
-  text.replace(/[ぁ-ゖ]/g, (kana) => String.fromCharCode(kana.charCodeAt(0) + 0x60))
-
 function analyze(texts: string[]): Morpheme[][] {
   const input = `${texts.join('\n')}\n`
   const output = execFileSync('mecab', { input, encoding: 'utf8', maxBuffer: 1 << 26 })
@@ -26,8 +24,10 @@ function analyze(texts: string[]): Morpheme[][] {
       .split('\n')
       .filter((line) => line !== '')
       .map((line) => {
-        const [surface, features] = line.split('\t')
-        const [conjugation, , , reading = surface, said = surface] = features.split(',').slice(4)
+        const [surface = '', features = ''] = line.split('\t')
+        const [conjugation = '*', , , reading = surface, said = surface] = features
+          .split(',')
+          .slice(4)
         return { reading, said, conjugation }
       }),
   )
@@ -56,7 +56,7 @@ export function auditJapaneseAids(cells: Cell[]): AidAgreement[] {
   const words = cells.map((cell, at) => ({
     cell,
     pos: posOf.get(cell.id) ?? 'noun',
-    morphemes: analyses[at],
+    morphemes: analyses[at] ?? [],
   }))
   const edict = readEdict()
 

@@ -5,7 +5,7 @@ import { synonymsOf, type Cell } from '../../source'
 import type { AidAgreement } from '../aidAudits'
 
 export function auditChineseAids(cells: Cell[], referenceDir: string): AidAgreement[] {
-  const entries = groupBy(readTable(referenceDir, 'aids/zh-cedict.tsv'), ([term]) => [term])
+  const entries = groupBy(readTable(referenceDir, 'aids/zh-cedict.tsv'), ([term = '']) => [term])
   const columnOf = (term: string, column: number): string[] =>
     (entries.get(term) ?? []).flatMap((entry) => entry[column]?.split(';') ?? []).filter(Boolean)
 
