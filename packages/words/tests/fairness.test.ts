@@ -2,12 +2,12 @@ import { readFileSync } from 'node:fs'
 import { LANGUAGES, quizOptions, type LangCode, type Word } from '@vocab/core'
 import { formInExample, gradeAnswer } from '@vocab/core/grading'
 import { romajiOf } from '../../core/src/grading/romaji'
-import { shuffle } from '../../core/src/random'
+import { draw, shuffle } from '../../core/src/random'
 import { agrees, readCases } from '../../core/tools/caseTable'
 import { createPoolGrader } from '../tools/poolCases'
-import { contextOf, poolOf } from './support'
+import { bundleOf, contextOf, poolOf } from './support'
 
-const gradeInPool = createPoolGrader()
+const gradeInPool = createPoolGrader(bundleOf)
 const passes = ({ verdict }: { verdict: string }) => verdict === 'exact' || verdict === 'lenient'
 
 test.each(readCases(readFileSync(`${__dirname}/forms.tsv`, 'utf8')))(
@@ -43,11 +43,11 @@ function misspellingsOf({ id, term, accepted, synonyms }: Word, letters: string[
   const own = [...term]
   const lettersOf = (text: string) => text.toLowerCase().replaceAll(' ', '')
   const real = ['', term, ...accepted, ...synonyms].map(lettersOf)
-  const [at = 0] = shuffle(
+  const [at = 0] = draw(
     [...own.keys()].filter((index) => /[\p{L}\p{M}]/u.test(own[index]!)),
     id,
   )
-  const [other = ''] = shuffle(letters, id)
+  const [other = ''] = draw(letters, id)
   const edited = (count: number, ...instead: string[]) =>
     [...own.slice(0, at), ...instead, ...own.slice(at + count)].join('')
   return [

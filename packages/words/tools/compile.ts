@@ -76,3 +76,14 @@ export function compile(lang: LangCode, concepts: Concept[] = readConcepts()): B
     rows: rows.sort((a, b) => Number(a[4] > b[4]) - Number(a[4] < b[4])),
   }
 }
+
+/** As `compile`, but each language is compiled once. */
+export function createCompiler(): (lang: LangCode) => Bundle {
+  const concepts = readConcepts()
+  const bundles = new Map<LangCode, Bundle>()
+  return (lang) => {
+    const bundle = bundles.get(lang) ?? compile(lang, concepts)
+    bundles.set(lang, bundle)
+    return bundle
+  }
+}

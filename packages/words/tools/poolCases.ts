@@ -1,8 +1,8 @@
 import { isLangCode, type LangCode } from '@vocab/core'
 import { createLexicon, gradeAnswer, type Grade, type Lexicon } from '@vocab/core/grading'
 import type { CaseRow } from '../../core/tools/caseTable'
-import { joinPair, type Bundle, type Pool } from '../src/bundle'
-import { compile } from './compile'
+import { joinPair, type Pool } from '../src/bundle'
+import { createCompiler } from './compile'
 
 function languageOf(text = ''): LangCode {
   const code = text.trim().toLowerCase()
@@ -11,15 +11,8 @@ function languageOf(text = ''): LangCode {
 }
 
 /** Grades rows of `native`, `word` and `typed` against the pool, as its source stands. */
-export function createPoolGrader(): (row: CaseRow) => Grade {
-  const bundles = new Map<LangCode, Bundle>()
+export function createPoolGrader(bundleOf = createCompiler()): (row: CaseRow) => Grade {
   const pairs = new Map<string, { pool: Pool; lexicon: Lexicon }>()
-
-  function bundleOf(lang: LangCode): Bundle {
-    const bundle = bundles.get(lang) ?? compile(lang)
-    bundles.set(lang, bundle)
-    return bundle
-  }
 
   function pairOf(native: LangCode, target: LangCode): { pool: Pool; lexicon: Lexicon } {
     const known = pairs.get(native + target)

@@ -72,8 +72,8 @@ export function readConcepts(): Concept[] {
 }
 
 function parseField(field: string): [string, string[]] {
-  const [name = '', ...value] = field.split(':')
-  return [name, splitList(value.join(':'))]
+  const name = field.split(':')[0] ?? ''
+  return [name, splitList(field.slice(name.length + 1))]
 }
 
 export const readSectionCells = (lang: LangCode, section: Section): Cell[] =>

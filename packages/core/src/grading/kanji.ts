@@ -10,6 +10,8 @@ const USUAL_SECOND = /^[ういんっつくちき]$/
 
 export const hasKanji = (text: string): boolean => KANJI_RUN.test(text)
 
+export const kanjiIn = (text: string): string[] => text.match(/\p{Script=Han}/gu) ?? []
+
 /** Each run of kanji in a spelling with the part of the reading that it stands for, if they fit. */
 export function readKanjiRuns(spelling: string, reading: string): [string, string][] | null {
   const parts = spelling.split(KANJI_RUN)
@@ -57,6 +59,14 @@ function likelyCuts(run: string, reading: string, listed: readonly string[]): st
   const cuts = possibleCuts(run, reading)
   const least = Math.min(...cuts.map(({ oddness }) => oddness))
   return cuts.filter(({ oddness }) => oddness === least).map(({ pieces }) => pieces)
+}
+
+/** A quick test of whether a reading holds the kana of mixed text, in their order. */
+export function createKanaTest(prepared: string): (reading: string) => boolean {
+  const kanaIn = (text: string, gap: string): string =>
+    toHiragana(text).replace(/[^ぁ-ゕー]+/g, gap)
+  const pattern = new RegExp(`^${kanaIn(prepared, '.*')}$`)
+  return (reading) => pattern.test(kanaIn(reading, ''))
 }
 
 /** Whether prepared text is the spelling with kana in place of any of its kanji: 月よう日. */

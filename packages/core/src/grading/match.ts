@@ -2,7 +2,7 @@ import type { LangCode } from '../languages'
 import { toHiragana, withoutMarks } from '../text'
 import { separatorsAfter, type Spelling } from '../word'
 import { inflectionFieldsOf, type Inflecting } from './forms/knownForms'
-import { hasKanji, matchesWithKana } from './kanji'
+import { createKanaTest, hasKanji, matchesWithKana } from './kanji'
 import { RULES, type LanguageRules } from './languageRules'
 import { matchesPinyin } from './pinyin'
 import { prepare, prepareAll } from './prepare'
@@ -41,11 +41,12 @@ export function withAndWithoutArticle(typed: string, lang: LangCode): string[] {
 
 /** Walks both texts letter by letter, and gives the leniencies that it took to reach both ends. */
 function leniently(form: string, typed: string, rules: LanguageRules): Leniency[] | null {
-  const deadEnds = new Set<string>()
+  const deadEnds = new Set<number>()
 
   function from(i: number, j: number): Leniency[] | null {
     if (i === form.length && j === typed.length) return []
-    if (deadEnds.has(`${i} ${j}`)) return null
+    const place = i * (typed.length + 1) + j
+    if (deadEnds.has(place)) return null
     const same = i < form.length && form[i] === typed[j] ? from(i + 1, j + 1) : null
     if (same) return same
     for (const { kind, at, instead } of rules.allowances) {
@@ -59,7 +60,7 @@ function leniently(form: string, typed: string, rules: LanguageRules): Leniency[
     }
     const rest = rules.freeSpacing && typed[j] === ' ' && from(i, j + 1)
     if (rest) return ['spacing', ...rest]
-    deadEnds.add(`${i} ${j}`)
+    deadEnds.add(place)
     return null
   }
 
@@ -73,14 +74,15 @@ function matchJapanese(typed: string, word: Readable, spellings: string[]): Leni
     if (isAsShown || inKana.some((kana) => matchesRomaji(kana, typed))) return 'romaji'
   }
   if (!hasKanji(typed)) return null
-  // Kana that stand for kanji lengthen the text, and the rest of it is the same.
-  const endsAlike = (text: string): boolean =>
-    hasKanji(text.slice(-1) + typed.slice(-1)) ||
-    toHiragana(text).endsWith(toHiragana(typed).slice(-1))
-  const readings = word.readings.filter(endsAlike)
+  const readings = word.readings.filter(createKanaTest(typed))
+  if (readings.length === 0) return null
+  // Kana that stand for kanji never shorten the text, and a spelling's own last kana stays.
+  const mayFit = (spelling: string): boolean =>
+    spelling.length <= typed.length &&
+    (hasKanji(spelling.slice(-1)) || toHiragana(spelling).endsWith(toHiragana(typed.slice(-1))))
   const listedCuts = inflectionFieldsOf(word).cuts ?? []
   const isMixed = spellings
-    .filter((spelling) => spelling.length <= typed.length && endsAlike(spelling))
+    .filter(mayFit)
     .some((spelling) =>
       readings.some((reading) => matchesWithKana({ spelling, reading, listedCuts }, typed)),
     )

@@ -4,6 +4,7 @@ import { ARTICLE_RULES } from './articleRules'
 import { readingsOfForms } from './formReadings'
 import type { WordForms } from './forms/inflection'
 import { formsByEndings, inflectionFieldsOf, listedFormsOf, mergeForms } from './forms/knownForms'
+import { kanjiIn } from './kanji'
 import { RULES } from './languageRules'
 import type { LexiconWord } from './lexicon'
 import { firstMatch, withAndWithoutArticle, type Match } from './match'
@@ -52,14 +53,19 @@ export function matchForms(ways: readonly [string, ...string[]], word: LexiconWo
   // A form that is spelled as the headword would excuse a wrong article.
   const differs = (form: string): boolean => !spellings.includes(form)
   const written = { cited: cited.filter(differs), other: other.filter(differs) }
-  const read = readFormsOf(word, written)
+  const typedKanji = kanjiIn(ways[0])
+  // Chinese characters never stand beside pinyin, as kanji do beside kana.
+  const isRead = lang === 'ja' || typedKanji.length === 0
+  const read = isRead ? readFormsOf(word, written) : { cited: [], other: [] }
   const typed = outlinesOf(ways.flatMap((way) => withAndWithoutArticle(way, lang)))
   const outlines = { cited: outlinesOf(written.cited), other: outlinesOf(written.other) }
 
   function among(kind: keyof WordForms, articles: readonly string[]): Match | null {
-    // A word can have a thousand forms, so only those with the right outline are matched in full.
-    const [term, ...accepted] = written[kind].filter(
-      (_, at) => lang === 'ja' || lang === 'zh' || typed.includes(outlines[kind][at] ?? ''),
+    // A word can have a thousand forms, so only those with the right outline or kanji are matched.
+    const [term, ...accepted] = written[kind].filter((form, at) =>
+      lang === 'ja' || lang === 'zh'
+        ? typedKanji.every((kanji) => form.includes(kanji))
+        : typed.includes(outlines[kind][at] ?? ''),
     )
     if (term === undefined) return null
     const forms = { ...word, term, accepted, readings: read[kind], articles, romanized: '' }

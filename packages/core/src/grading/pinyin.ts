@@ -35,8 +35,12 @@ function spells([syllable, ...rest]: string[], typed: string): boolean {
   )
 }
 
+/** The letters that no tone or other spelling changes. They rule most readings out cheaply. */
+const plainConsonantsOf = (text: string): string => text.replace(/[^bcdfghjklpqrstwxyz]/g, '')
+
 /** Each syllable has its right tone, as a mark or a digit, or none. Both texts are prepared. */
 export const matchesPinyin = (reading: string, typed: string): boolean =>
+  plainConsonantsOf(reading) === plainConsonantsOf(typed) &&
   spells(syllablesOf(reading), typed.replace(SEPARATORS, ''))
 
 export const matchesPinyinButForTones = (reading: string, typed: string): boolean =>

@@ -1,4 +1,4 @@
-import { toHiragana } from '../text'
+import { toHiragana, toKatakana } from '../text'
 
 const VOWELS = 'aiueo'
 /** Stands for a macron or circumflex, which lengthens the vowel before it. */
@@ -102,18 +102,31 @@ const kanaOf = (reading: string): string => toHiragana(reading).replace(/[ 、�
 
 export const hasLatinLetter = (text: string): boolean => /[a-zāīūēōâîûêô]/.test(text)
 
-/** A quick test of the first letter, which rules out most of a pool's readings. */
-function mayStartWith(reading: string, prepared: string): boolean {
-  const start = toHiragana(reading.slice(0, 2))
-  const first = prepared.charAt(0)
-  const spellings = [...(SYLLABLES.get(start) ?? []), ...(SYLLABLES.get(start.charAt(0)) ?? [])]
-  const isPlain = spellings.length > 0 && first <= 'z' && !/^[っはへ]/.test(start)
-  return !isPlain || spellings.some((spelling) => spelling.startsWith(first))
+/** For each kana, the letters that it can put at one end of a word. Some depend on neighbours. */
+function createEdgeLetters(edge: 0 | -1): Map<string, string> {
+  const letters = new Map<string, string>()
+  for (const [syllable, spellings] of SYLLABLES) {
+    const kana = syllable.at(edge) ?? ''
+    if ('っはへ'.includes(kana)) continue
+    const all = (letters.get(kana) ?? '') + spellings.map((text) => text.at(edge)).join('')
+    letters.set(kana, all).set(toKatakana(kana), all)
+  }
+  return letters
 }
+const FIRST_LETTERS = createEdgeLetters(0)
+const LAST_LETTERS = createEdgeLetters(-1)
+
+const mayWrite = (letter: string, possible: string | undefined): boolean =>
+  letter < 'a' || letter > 'z' || (possible?.includes(letter) ?? true)
+
+/** A quick test of both ends, which rules out most readings of a pool and most forms of a word. */
+const mayFit = (reading: string, prepared: string): boolean =>
+  mayWrite(prepared.charAt(0), FIRST_LETTERS.get(reading.charAt(0))) &&
+  mayWrite(prepared.slice(-1), LAST_LETTERS.get(reading.slice(-1)))
 
 /** Whether prepared text writes the kana in Hepburn or as on a keyboard, with every length right. */
 export function matchesRomaji(reading: string, prepared: string): boolean {
-  if (!mayStartWith(reading, prepared)) return false
+  if (!mayFit(reading, prepared)) return false
   const kana = kanaOf(reading)
   const typed = toHiragana(prepared)
     .replace(/[āīūēōâîûêô]/g, (vowel) => vowel.normalize('NFD').charAt(0) + LONG)

@@ -1,10 +1,8 @@
 import { inflectGreek } from '../../src/grading/forms/el'
-import type { Inflectable } from '../../src/grading/forms/inflection'
-
-type Case = [string, Inflectable['pos'], Inflectable['traits'], real: string, invented: string]
+import { testForms } from './support'
 
 // prettier-ignore
-const CASES: Case[] = [
+testForms(inflectGreek, [
   ['γράφω', 'verb', {}, 'γράφουμε;έγραψα;γράψαμε;γράψε;έγραφε;γραμμένο', 'γράψα;εγράψαμε'],
   ['αγαπάω', 'verb', {}, 'αγαπάς;αγαπούσα;αγάπησε;αγαπήσω', 'αγαπείς;αγαπήσα'],
   ['αποδεικνύω', 'verb', { parts: ['απέδειξα'] }, 'απέδειξε;αποδείξω;αποδείξαμε', 'απεδείξω;αποδείκνυσα'],
@@ -17,16 +15,11 @@ const CASES: Case[] = [
   ['ερώτηση', 'noun', { g: ['f'] }, 'ερώτησης;ερωτήσεις;ερωτήσεων', 'ερώτησες'],
   ['πιστωτική κάρτα', 'noun', { g: ['f'], class: ['adj'] }, 'πιστωτικές κάρτες', 'πιστωτική κάρτες'],
   ['ωραίος', 'adjective', {}, 'ωραίας;ωραίοι;ωραιότερος', 'ωραίη'],
-]
-
-test.each(CASES)(
-  '%s has its real forms and no invented one',
-  (term, pos, traits, real, invented) => {
-    const { other } = inflectGreek({ term, pos, traits })
-    expect(real.split(';').filter((form) => !other.includes(form))).toEqual([])
-    expect(invented.split(';').filter((form) => other.includes(form))).toEqual([])
-  },
-)
+  ['τρέχω', 'verb', {}, 'τρέχει;έτρεξα', 'τρέχομαι;τρεγμένος'],
+  ['φτιάχνω', 'verb', { parts: ['έφτιαξα', 'φτιάξω'] }, 'φτιάξε', 'φτίαξε'],
+  ['διαβατήριο', 'noun', { g: ['n'] }, 'διαβατηρίου', 'διαβατήριου'],
+  ['καλός', 'adjective', {}, 'καλύτερος', 'καλότερος'],
+])
 
 test('an adjective is cited in its three genders', () => {
   const { cited } = inflectGreek({ term: 'βαθύς', pos: 'adjective', traits: {} })

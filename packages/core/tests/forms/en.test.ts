@@ -1,10 +1,8 @@
 import { inflectEnglish } from '../../src/grading/forms/en'
-import type { Inflectable } from '../../src/grading/forms/inflection'
-
-type Case = [string, Inflectable['pos'], Inflectable['traits'], real: string, invented: string]
+import { testForms } from './support'
 
 // prettier-ignore
-const CASES: Case[] = [
+testForms(inflectEnglish, [
   ['stop', 'verb', {}, 'stops;stopped;is stopping', 'stoped;stopt'],
   ['carry', 'verb', {}, 'carries;carried;carrying', 'carrys;carryed'],
   ['die', 'verb', {}, 'died;dying', 'dieing'],
@@ -16,13 +14,6 @@ const CASES: Case[] = [
   ['point of view', 'noun', {}, 'points of view', 'point of views'],
   ['big', 'adjective', { class: ['er'] }, 'bigger;biggest', 'biger;more big'],
   ['careful', 'adjective', {}, 'more careful', 'carefuler'],
-]
-
-test.each(CASES)(
-  '%s has its real forms and no invented one',
-  (term, pos, traits, real, invented) => {
-    const { other } = inflectEnglish({ term, pos, traits })
-    expect(real.split(';').filter((form) => !other.includes(form))).toEqual([])
-    expect(invented.split(';').filter((form) => other.includes(form))).toEqual([])
-  },
-)
+  ['behavior', 'noun', { g: ['mass'] }, 'behaviors', 'behaviores'],
+  ['advice', 'noun', { g: ['mass'] }, "advice's", 'advices'],
+])

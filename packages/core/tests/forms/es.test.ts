@@ -1,10 +1,8 @@
 import { inflectSpanish } from '../../src/grading/forms/es'
-import type { Inflectable } from '../../src/grading/forms/inflection'
-
-type Case = [string, Inflectable['pos'], Inflectable['traits'], real: string, invented: string]
+import { testForms } from './support'
 
 // prettier-ignore
-const CASES: Case[] = [
+testForms(inflectSpanish, [
   ['pensar', 'verb', { class: ['ie'] }, 'pienso;pensamos;piénsalo;he pensado', 'penso;piensamos'],
   ['dormir', 'verb', { class: ['ue'] }, 'duermo;durmió;durmiendo;durmamos', 'dormió;dormo'],
   ['buscar', 'verb', {}, 'busqué;búscalo;búsquelo;buscándolo', 'buscé'],
@@ -18,16 +16,7 @@ const CASES: Case[] = [
   ['mes', 'noun', {}, 'meses', 'mess'],
   ['silla de ruedas', 'noun', {}, 'sillas de ruedas', 'sillas des ruedas'],
   ['rico', 'adjective', {}, 'ricas;riquísimo', 'ricísimo'],
-]
-
-test.each(CASES)(
-  '%s has its real forms and no invented one',
-  (term, pos, traits, real, invented) => {
-    const { other } = inflectSpanish({ term, pos, traits })
-    expect(real.split(';').filter((form) => !other.includes(form))).toEqual([])
-    expect(invented.split(';').filter((form) => other.includes(form))).toEqual([])
-  },
-)
+])
 
 test('an adjective is cited by its feminine, and a thing has none', () => {
   expect(inflectSpanish({ term: 'trabajador', pos: 'adjective', traits: {} }).cited).toEqual([

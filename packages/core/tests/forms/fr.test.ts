@@ -1,44 +1,22 @@
 import { inflectFrench } from '../../src/grading/forms/fr'
-import type { Inflectable } from '../../src/grading/forms/inflection'
+import { testForms } from './support'
 
-type Case = [
-  term: string,
-  pos: Inflectable['pos'],
-  traits: Inflectable['traits'],
-  real: string[],
-  unreal: string[],
-]
+// prettier-ignore
+testForms(inflectFrench, [
+  ['manger', 'verb', {}, "mangeons;mangeait;mangions;j'ai mangé", 'mangons;mangait'],
+  ['appeler', 'verb', {}, 'appelle;appelons;appellera', 'appele;appellons'],
+  ['acheter', 'verb', {}, 'achète;achètera', 'achette;achete'],
+  ['finir', 'verb', {}, 'finissons;finit;finie', 'finons;finu'],
+  ['venir', 'verb', {}, 'viennent;viendrai;est venue', 'venit;venirai;a venu'],
+  ['faire', 'verb', {}, 'faites;font;fasse', 'faisez;faisent'],
+  ["s'habiller", 'verb', {}, "m'habille;habille-toi;s'est habillée", 'me habille'],
+  ['avoir besoin de', 'verb', {}, "j'ai besoin;avait besoin de", 'avu besoin'],
+  ['cheval', 'noun', { g: ['m'] }, 'chevaux', 'chevals'],
+  ['pomme de terre', 'noun', { g: ['f'] }, 'pommes de terre', 'pommes de terres'],
+  ['heureux', 'adjective', {}, 'heureuse;heureuses', 'heureuxe'],
+  ['près de', 'preposition', {}, 'près du;près des', 'près de le'],
+])
 
-const CASES: Case[] = [
-  [
-    'manger',
-    'verb',
-    {},
-    ['mangeons', 'mangeait', 'mangions', "j'ai mangé"],
-    ['mangons', 'mangait'],
-  ],
-  ['appeler', 'verb', {}, ['appelle', 'appelons', 'appellera'], ['appele', 'appellons']],
-  ['acheter', 'verb', {}, ['achète', 'achètera'], ['achette', 'achete']],
-  ['finir', 'verb', {}, ['finissons', 'finit', 'finie'], ['finons', 'finu']],
-  ['venir', 'verb', {}, ['viennent', 'viendrai', 'est venue'], ['venit', 'venirai', 'a venu']],
-  ['faire', 'verb', {}, ['faites', 'font', 'fasse'], ['faisez', 'faisent']],
-  ["s'habiller", 'verb', {}, ["m'habille", 'habille-toi', "s'est habillée"], ['me habille']],
-  ['avoir besoin de', 'verb', {}, ["j'ai besoin", 'avait besoin de'], ['avu besoin']],
-  ['cheval', 'noun', { g: ['m'] }, ['chevaux'], ['chevals']],
-  ['pomme de terre', 'noun', { g: ['f'] }, ['pommes de terre'], ['pommes de terres']],
-  ['heureux', 'adjective', {}, ['heureuse', 'heureuses'], ['heureuxe']],
-  ['près de', 'preposition', {}, ['près du', 'près des'], ['près de le']],
-]
-
-describe('French forms', () => {
-  test.each(CASES)('%s has its real forms and no false ones', (term, pos, traits, real, unreal) => {
-    const { cited, other } = inflectFrench({ term, pos, traits })
-    const forms = [...cited, ...other]
-    expect(real.filter((form) => !forms.includes(form))).toEqual([])
-    expect(unreal.filter((form) => forms.includes(form))).toEqual([])
-  })
-
-  test('an adjective is also cited by its feminine', () => {
-    expect(inflectFrench({ term: 'léger', pos: 'adjective', traits: {} }).cited).toEqual(['légère'])
-  })
+test('an adjective is also cited by its feminine', () => {
+  expect(inflectFrench({ term: 'léger', pos: 'adjective', traits: {} }).cited).toEqual(['légère'])
 })

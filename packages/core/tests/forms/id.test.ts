@@ -1,43 +1,18 @@
 import { inflectIndonesian } from '../../src/grading/forms/id'
-import type { Inflectable } from '../../src/grading/forms/inflection'
+import { testForms } from './support'
 
-const verb = (term: string, ...classes: string[]): Inflectable => ({
-  term,
-  pos: 'verb',
-  traits: { class: classes },
-})
-
-const CASES: [word: Inflectable, real: string[], unreal: string[]][] = [
-  [
-    verb('menulis'),
-    ['tulis', 'ditulis', 'tulislah', 'menulisnya', 'tertulis'],
-    ['dinulis', 'mentulis'],
-  ],
-  [verb('menyapu'), ['sapu', 'disapu', 'kusapu'], ['nyapu', 'mensapu']],
-  [verb('memukul'), ['pukul', 'dipukul'], ['dimukul']],
-  [verb('mengambil'), ['ambil', 'diambil'], ['dikambil']],
-  [verb('mengirim', 'stem:kirim'), ['kirim', 'dikirim'], ['irim', 'mengkirim']],
-  [verb('menangis', 'intransitive'), ['tangis', 'menangislah'], ['ditangis']],
-  [verb('menang', 'plain'), ['menanglah'], ['tang', 'ditang']],
-  [verb('berjalan'), ['jalan', 'berjalanlah'], ['dijalan']],
-  [verb('memberi tahu'), ['beri tahu', 'diberi tahu'], ['diberi']],
-  [
-    { term: 'rumah sakit', pos: 'noun', traits: {} },
-    ['rumah-rumah sakit', 'rumah sakitnya'],
-    ['rumahnya sakit'],
-  ],
-  [
-    { term: 'buku', pos: 'noun', traits: {} },
-    ['buku-buku', 'bukumu', 'buku-bukuku'],
-    ['bukus', 'dibuku'],
-  ],
-  [{ term: 'rendah', pos: 'adjective', traits: {} }, ['terendah', 'serendah'], ['terrendah']],
-]
-
-describe('Indonesian forms', () => {
-  it.each(CASES)('of %j', (word, real, unreal) => {
-    const { other } = inflectIndonesian(word)
-    expect(real.filter((form) => !other.includes(form))).toEqual([])
-    expect(unreal.filter((form) => other.includes(form))).toEqual([])
-  })
-})
+// prettier-ignore
+testForms(inflectIndonesian, [
+  ['menulis', 'verb', {}, 'tulis;ditulis;tulislah;menulisnya;tertulis', 'dinulis;mentulis'],
+  ['menyapu', 'verb', {}, 'sapu;disapu;kusapu', 'nyapu;mensapu'],
+  ['memukul', 'verb', {}, 'pukul;dipukul', 'dimukul'],
+  ['mengambil', 'verb', {}, 'ambil;diambil', 'dikambil'],
+  ['mengirim', 'verb', { class: ['stem:kirim'] }, 'kirim;dikirim', 'irim;mengkirim'],
+  ['menangis', 'verb', { class: ['intransitive'] }, 'tangis;menangislah', 'ditangis'],
+  ['menang', 'verb', { class: ['plain'] }, 'menanglah', 'tang;ditang'],
+  ['berjalan', 'verb', {}, 'jalan;berjalanlah', 'dijalan'],
+  ['memberi tahu', 'verb', {}, 'beri tahu;diberi tahu', 'diberi'],
+  ['rumah sakit', 'noun', {}, 'rumah-rumah sakit;rumah sakitnya', 'rumahnya sakit'],
+  ['buku', 'noun', {}, 'buku-buku;bukumu;buku-bukuku', 'bukus;dibuku'],
+  ['rendah', 'adjective', {}, 'terendah;serendah', 'terrendah'],
+])

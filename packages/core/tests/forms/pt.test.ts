@@ -1,10 +1,8 @@
 import { inflectPortuguese } from '../../src/grading/forms/pt'
-import type { Inflectable } from '../../src/grading/forms/inflection'
-
-type Case = [string, Inflectable['pos'], Inflectable['traits'], real: string, invented: string]
+import { testForms } from './support'
 
 // prettier-ignore
-const CASES: Case[] = [
+testForms(inflectPortuguese, [
   ['ficar', 'verb', {}, 'fiquei;ficávamos;vou ficar', 'ficei'],
   ['sentir', 'verb', {}, 'sinto;sente;sintamos;sinto-me', 'sento;sinte'],
   ['subir', 'verb', { class: ['o'] }, 'subo;sobe;suba', 'sube;sobo'],
@@ -17,16 +15,7 @@ const CASES: Case[] = [
   ['papel', 'noun', {}, 'papéis', 'papels'],
   ['pão', 'noun', { pl: ['pães'] }, 'pães', 'pões;pãos'],
   ['fácil', 'adjective', {}, 'fáceis', 'fácis;fácila'],
-]
-
-test.each(CASES)(
-  '%s has its real forms and no invented one',
-  (term, pos, traits, real, invented) => {
-    const { other } = inflectPortuguese({ term, pos, traits })
-    expect(real.split(';').filter((form) => !other.includes(form))).toEqual([])
-    expect(invented.split(';').filter((form) => other.includes(form))).toEqual([])
-  },
-)
+])
 
 test('an adjective is cited by its feminine, and a thing has none', () => {
   expect(inflectPortuguese({ term: 'espanhol', pos: 'adjective', traits: {} }).cited).toEqual([

@@ -1,10 +1,8 @@
 import { inflectRussian } from '../../src/grading/forms/ru'
-import type { Inflectable } from '../../src/grading/forms/inflection'
-
-type Case = [string, Inflectable['pos'], Inflectable['traits'], real: string, invented: string]
+import { testForms } from './support'
 
 // prettier-ignore
-const CASES: Case[] = [
+testForms(inflectRussian, [
   ['писать', 'verb', { asp: ['ipf'], pair: ['написа́ть'] }, 'пишу;пишите;напишут;написан', 'писаю;пишю'],
   ['любить', 'verb', { asp: ['ipf'] }, 'люблю;любят;любящий;любили', 'любю;люблят'],
   ['купить', 'verb', { asp: ['pf'] }, 'куплю;купи;купленный', 'купью;купей'],
@@ -19,16 +17,13 @@ const CASES: Case[] = [
   ['кредитная карта', 'noun', {}, 'кредитной картой;кредитные карты', 'кредитная карту'],
   ['хороший', 'adjective', {}, 'хорошего;хорошую;хорошими', 'хорошого;хорошые'],
   ['трудный', 'adjective', {}, 'труден;трудна;труднее', 'трудн'],
-]
-
-test.each(CASES)(
-  '%s has its real forms and no invented one',
-  (term, pos, traits, real, invented) => {
-    const { other } = inflectRussian({ term, pos, traits })
-    expect(real.split(';').filter((form) => !other.includes(form))).toEqual([])
-    expect(invented.split(';').filter((form) => other.includes(form))).toEqual([])
-  },
-)
+  ['палец', 'noun', {}, 'пальцем;пальцев', 'пальцом;пальцов'],
+  ['отец', 'noun', {}, 'отцом;отцов', 'отцем;отцев'],
+  ['улица', 'noun', {}, 'улицей', 'улицой'],
+  ['словарь', 'noun', { g: ['m'] }, 'словарём', 'словарью'],
+  ['учитель', 'noun', {}, 'учителем', 'учителём'],
+  ['молодой', 'adjective', {}, 'моложе', 'молодее'],
+])
 
 test('a verb is cited by its partner, and an adjective by its feminine', () => {
   const traits = { asp: ['pf'], pair: ['дава́ть'] }

@@ -29,13 +29,14 @@ const LAST_WORD = /(?<=[^ ]{2})(する)$|(?<=[てで])(いる|くる|いく|み�
 const SURU_STATE = new RegExp(`(?<=${CONTENT}{2})(した|して|されて)(?= |$)`, 'u')
 const LAST_PARTICLE = new RegExp(`(?<=${CONTENT}|なた|たち|ら)([のにでへもは])$`, 'u')
 
-function soundOf(kana: string): string {
-  const [consonant = '', row] = Object.entries(ROWS).find(([, list]) => list.includes(kana)) ?? []
-  return IRREGULAR[kana] ?? (row ? consonant + VOWELS.charAt(row.indexOf(kana)) : kana)
-}
+const SOUNDS = new Map(
+  Object.entries(ROWS).flatMap(([consonant, row]) =>
+    [...row].map((kana, at) => [kana, consonant + VOWELS.charAt(at)] as const),
+  ),
+)
 
 function syllableOf([kana = '', small]: string): string {
-  const sound = soundOf(kana)
+  const sound = IRREGULAR[kana] ?? SOUNDS.get(kana) ?? kana
   if (small === undefined) return sound
   const consonant = { u: 'w', i: 'y' }[sound] ?? sound.slice(0, -1)
   const glide = SMALL[small] ?? ''

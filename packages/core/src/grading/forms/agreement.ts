@@ -1,3 +1,5 @@
+import { withEndings } from './endings'
+
 /**
  * Inflects the words of a French or Italian phrase that agree: those in front of its first
  * preposition (feux rouges, but pommes de terre).
@@ -14,19 +16,9 @@ export function inflectAgreeing(
     .join(' ')
 }
 
-/** Applies the first rule whose ending fits. */
-export function replaceEnding(word: string, rules: readonly [RegExp, string][]): string {
-  const rule = rules.find(([ending]) => ending.test(word))
-  return rule ? word.replace(rule[0], rule[1]) : word
-}
-
 /** A phrase with its last word in each of the shapes that the table lists: près de, près du. */
 export function withLastWordJoined(phrase: string, shapes: ReadonlyMap<string, string>): string[] {
   const start = phrase.lastIndexOf(' ') + 1
   const endings = shapes.get(phrase.slice(start))
   return endings ? withEndings(phrase.slice(0, start), endings) : []
 }
-
-/** The stem with each of the space-separated endings. */
-export const withEndings = (stem: string, endings: string): string[] =>
-  endings.split(' ').map((ending) => stem + ending)

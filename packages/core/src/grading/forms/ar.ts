@@ -97,7 +97,9 @@ function agreeingPhraseForms(phrases: string[]): string[] {
     eachWord(phrase, definite),
     eachWord(phrase, phrase === singular ? accusative : pluralAccusative),
     eachWord(phrase, oblique),
-    ...varying(eachWord(phrase, definite), 0, (head) => withPossessives(head.slice(2))),
+    ...varying(eachWord(phrase, definite), 0, (head) =>
+      withPossessives(pairs.includes(phrase) ? bound(head.slice(2)) : head.slice(2)),
+    ),
   ])
 }
 
@@ -129,8 +131,15 @@ function nounForms({ term, traits }: Inflectable): WordForms {
   return { cited: [], other: phraseForms([...singulars, ...plurals]) }
 }
 
+// prettier-ignore
+const HOLLOW_ELATIVES: Partial<Record<string, string>> = {
+  جيد: 'أجود', سيئ: 'أسوأ', ضيق: 'أضيق', طيب: 'أطيب', لين: 'ألين',
+}
+
 /** The comparative of the simple patterns: كبير, بارد and سهل give أكبر, أبرد and أسهل. */
 function elatives(adjective: string): string[] {
+  const hollow = HOLLOW_ELATIVES[adjective]
+  if (hollow) return [hollow]
   const [, ...root] =
     /^(.)(.)ي([^ء])$/.exec(adjective) ??
     /^(.)ا([^ئ])(.)$/.exec(adjective) ??
@@ -153,6 +162,9 @@ function adjectiveForms({ term, traits }: Inflectable): WordForms {
   const place = term.startsWith('غير ') ? 1 : 0
   const feminines = traits.fem ? listed(traits.fem) : varying(term, place, feminine)
   const isBound = place === 0 && term.includes(' ')
+  // كبير has كبار alone, but a participle such as جائع keeps its sound plural too.
+  const hasBrokenPlural =
+    /^..ي.$/.test(term) && listed(traits.pl).some((plural) => !/ون( |$)/.test(plural))
   const masculinePlurals = (word: string): string[] =>
     withEnding(word.replace(/^(.ا.|م.{2,}ا.)ي$/, '$1'), 'ون')
       .flatMap((plural) => [plural, oblique(plural)])
@@ -161,7 +173,7 @@ function adjectiveForms({ term, traits }: Inflectable): WordForms {
     term,
     ...feminines,
     ...listed(traits.pl),
-    ...(traits.fem ? [] : varying(term, place, masculinePlurals)),
+    ...(traits.fem || hasBrokenPlural ? [] : varying(term, place, masculinePlurals)),
     ...varying(term, place, duals),
     // The hamza of حمراء becomes و before an ending.
     ...feminines.flatMap((form) => varying(form.replace(/اء$/, 'او'), place, duals)),

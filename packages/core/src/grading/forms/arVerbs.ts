@@ -1,3 +1,4 @@
+import { isIntransitive } from './arIntransitives'
 import { POSSESSIVES, unvowelled, withEnding } from './arSpelling'
 
 const SHADDA = '\u0651'
@@ -101,7 +102,8 @@ function derivedNouns({ past, stem, vowelled, kind }: Verb): string[] {
   const [first = '', second = '', last = ''] = past
   const lengthened = `${past.slice(0, -1)}ا${past.slice(-1)}`
   if (past.length === 3 && vowelled.startsWith('يَ')) {
-    return [`${first}ا${second}${last}`, `م${first}${second}و${last}`]
+    const passive = isIntransitive(past, vowelled) ? [] : [`م${first}${second}و${last}`]
+    return [`${first}ا${second}${last}`, ...passive]
   }
   if (past.length === 3) {
     return vowelled.includes(SHADDA) ? [`م${stem}`, `ت${first}${second}ي${last}`] : []
@@ -140,6 +142,6 @@ export function conjugateArabic(past: string, vowelled: string, takesObjects: bo
     ...jussive,
     ...commands,
     ...derivedNouns(verb),
-    ...(takesObjects ? withEachObject() : []),
+    ...(takesObjects && !isIntransitive(past, vowelled) ? withEachObject() : []),
   ]
 }

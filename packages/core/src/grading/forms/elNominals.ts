@@ -26,6 +26,9 @@ function decline(word: string, endings: string): Cases {
 /** By gender and ending, first match first. The first ending of each is the one that is cut off. */
 // prettier-ignore
 const NOUN_ENDINGS: [gender: string, pattern: RegExp, endings: string][] = [
+  // The months and long words in -ιο are learned, and always move their accent. Others may keep it.
+  ['mf', /(?:ουάριος|βριος|Μάρτιος|ρίλιος|ού[νλ]ιος)$/, 'ος ^ου ο/ε οι ^ων ^ους'],
+  ['n', /^.{6,}ιο$/, 'ο ^ου ο α ^ων α'],
   ['mf', /[οό]ς$/, 'ος ου/^ου ο/ε οι ων/^ων ους/^ους'],
   ['mf', /έας$/, 'έας έα έα είς έων είς'],
   ['mf', /άς$/, 'άς ά ά άδες άδων άδες'],
@@ -36,7 +39,7 @@ const NOUN_ENDINGS: [gender: string, pattern: RegExp, endings: string][] = [
   ['m', /ές$/, 'ές έ έ έδες έδων έδες'],
   ['m', /ούς$/, 'ούς ού ού ούδες ούδων ούδες'],
   ['f', /[σξψ]η$|όλη$|ύναμη$/, 'η ης/<εως η ^εις <εων ^εις'],
-  ['f', /(?:τητα|[άί]δα|όνα)$/, 'α ας α ες ^ων ες'],
+  ['f', /(?:τητα|[άί]δα|όνα|κόμα|τόρα)$/, 'α ας α ες ^ων ες'],
   ['f', /[αά]$/, 'α ας α ες !ων ες'],
   ['f', /[ηή]$/, 'η ης η ες !ων ες'],
   ['f', /ού$/, 'ού ούς ού ούδες ούδων ούδες'],
@@ -116,8 +119,17 @@ export function agreeing(adjective: string, gender: string): Cases {
 /** A gender's two nominatives. They are enough for a form that not every word has. */
 export const nominatives = (cases: Cases): Cases => cases.filter((_, slot) => slot % 3 === 0)
 
+const IRREGULAR_COMPARATIVES: Partial<Record<string, string>> = {
+  καλός: 'καλύτερος',
+  κακός: 'χειρότερος',
+  μεγάλος: 'μεγαλύτερος',
+}
+const UNCOMPARED = /^(?:άλλος|πρώτος|τρίτος|τελευταίος|μεσαίος|μόνος|όλος|μισός|χρυσός)$/
+
 /** The one-word comparative, which only the simple adjectives have. */
 export function comparativeOf(adjective: string): string | undefined {
+  if (adjective in IRREGULAR_COMPARATIVES || UNCOMPARED.test(adjective))
+    return IRREGULAR_COMPARATIVES[adjective]
   if (/(?:μ[εέ]νος|τερος|[^ο][^ς]|[^οόύή]ς)$/.test(adjective) || accentFromEnd(adjective) > 2)
     return undefined
   const ending = adjective.endsWith('ύς')

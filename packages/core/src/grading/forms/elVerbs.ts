@@ -1,4 +1,5 @@
 import { accentAt, joinAll, joinRecessive, vowelsOf, withoutAccent } from './elAccent'
+import { hasPassive } from './elIntransitives'
 import { adjectiveCases, nominatives } from './elNominals'
 import { imperfectStem, passiveStems, regularAorist, withoutAugment } from './elVerbStems'
 
@@ -71,7 +72,7 @@ function activePerfective(verb: string, aorist: string, given?: string): string[
   const subjunctive = given ?? accentAt(`${plain}ω`, 2)
   const stem = subjunctive.slice(0, -1)
   const keepsStem = vowelsOf(aorist).length < 3 || aorist.endsWith('ηκα')
-  const [passives, perfects] = passiveStems(stem, verb)
+  const [passives, perfects] = hasPassive(verb) ? passiveStems(stem, verb) : [[], []]
   const forms = [
     ...pastForms(
       aoristStem,
@@ -87,7 +88,8 @@ function activePerfective(verb: string, aorist: string, given?: string): string[
   if (!subjunctive.endsWith('ώ') && vowelsOf(stem).length > 0) {
     // Where the ι is no syllable of its own, the aorist shows the imperative's accent: άδειασε.
     const order = withoutAccent(aoristStem) === withoutAccent(stem) ? aoristStem : accentAt(stem, 2)
-    forms.push(vowelsOf(stem).length === 1 ? accentAt(`${stem}ε`, 2) : `${order}ε`)
+    const isOneSyllable = vowelsOf(stem).length === 1 || aoristStem === `έ${withoutAccent(stem)}`
+    forms.push(isOneSyllable ? accentAt(`${stem}ε`, 2) : `${order}ε`)
     if (/[σξψλρ]$/.test(stem)) forms.push(`${stem}τε`)
   }
   if (!/[^ά]ω$/.test(verb) && !isShortVerb(verb)) return forms
@@ -115,7 +117,8 @@ export function conjugate(headword: string, parts: readonly string[], isClassA: 
   const forms = isShort ? subjunctiveForms(headword) : []
   if (row && !isShort) {
     forms.push(...joinAll(stem, isClassA ? LEARNED_A : row[1]))
-    if (row[2]) forms.push(...joinAll(stem, isClassA ? 'ώμαι άται ώνται' : row[2]))
+    if (row[2] && hasPassive(headword))
+      forms.push(...joinAll(stem, isClassA ? 'ώμαι άται ώνται' : row[2]))
     if (row[0] === 'άω') forms.push(accentAt(`${stem}α`, 2))
   }
   if (!aorist) return forms

@@ -1,4 +1,4 @@
-import { replaceEnding } from './agreement'
+import { replaceEnding } from './endings'
 import type { Inflectable, WordForms } from './inflection'
 
 // A cell's `class` is `double` where a longer word doubles its last letter (admitted), `either`
@@ -7,6 +7,14 @@ import type { Inflectable, WordForms } from './inflection'
 const SHORT_SYLLABLE = /^(?:[^aeiou]|qu)*[aeiou][^aeiouwxy]$/
 const MODALS = /^(can|could|might|must|shall|should|will|would)$/
 const AFTER_HEAD_NOUN = / (of|in|off|before|after)\b.*|-in-law$/
+
+/** Mass nouns that are also counted, in kinds or in cases. */
+const COUNTED_TOO = new Set(
+  `addition alcohol beauty behavior behaviour bread cereal communication competition cream energy
+  fashion film gas grass ground jam jelly joy land love meat metal paper pasta plastic power practice
+  production rain salt service shade shampoo sight silence soil stress study sugar supper tape time
+  trade trouble water wood work`.split(/\s+/),
+)
 
 const PRESENTS: Partial<Record<string, string[]>> = {
   be: ['am', 'is', 'are'],
@@ -64,7 +72,7 @@ function verbForms({ term, traits }: Inflectable): string[] {
 function nounForms({ term, traits }: Inflectable): string[] {
   const head = term.replace(AFTER_HEAD_NOUN, '')
   // An English noun has a `g` only if it is a mass noun or already plural.
-  const regular = traits.g ? [] : [withS(head) + term.slice(head.length)]
+  const regular = traits.g && !COUNTED_TOO.has(term) ? [] : [withS(head) + term.slice(head.length)]
   const plurals = (traits.pl ?? regular).filter((plural) => plural !== 'none')
   const possessive = (noun: string): string => (/[^s]s$/.test(noun) ? `${noun}'` : `${noun}'s`)
   return [...plurals, ...[term, ...plurals].map(possessive)]

@@ -1,4 +1,4 @@
-import { replaceEnding } from './agreement'
+import { replaceEnding } from './endings'
 import { spanishVerbForms } from './esVerbs'
 import { endings, inflectNominal, withoutAcute, type NominalRules } from './iberianNominals'
 import type { Inflectable, WordForms } from './inflection'
@@ -27,7 +27,13 @@ const RULES: NominalRules = {
   superlativeStem: (adjective) =>
     replaceEnding(
       withoutAcute(adjective),
-      endings(['co', 'qu'], ['gu?o', 'gu'], ['z', 'c'], ['ble', 'bil'], ['i?[aeo]', '']),
+      endings(
+        ['co', 'qu'],
+        ['gu?o', 'gu'],
+        ['z', 'c'],
+        ['(?<=[ai]|no)ble', 'bil'],
+        ['i?[aeo]', ''],
+      ),
     ),
   superlativeSuffix: 'ísim',
 }

@@ -1,4 +1,4 @@
-import { replaceEnding } from './agreement'
+import { replaceEnding } from './endings'
 import { SPANISH_IRREGULARS, type SpanishIrregularity } from './esIrregular'
 import { splitAtVerb, withoutAcute } from './iberianNominals'
 import type { Inflectable } from './inflection'

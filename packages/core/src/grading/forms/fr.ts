@@ -1,4 +1,5 @@
-import { inflectAgreeing, replaceEnding, withLastWordJoined } from './agreement'
+import { inflectAgreeing, withLastWordJoined } from './agreement'
+import { replaceEnding } from './endings'
 import { frenchVerbForms } from './frVerbs'
 import type { Inflectable, WordForms } from './inflection'
 

@@ -1,4 +1,4 @@
-import { withEndings } from './agreement'
+import { withEndings } from './endings'
 
 export interface FrenchConjugation {
   /** je, tu, il, nous, vous, ils. */

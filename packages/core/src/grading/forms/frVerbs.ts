@@ -1,4 +1,4 @@
-import { withEndings } from './agreement'
+import { withEndings } from './endings'
 import { conjugateFrench } from './frConjugation'
 
 const WITH_ETRE =

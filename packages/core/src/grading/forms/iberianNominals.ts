@@ -1,4 +1,5 @@
-import { inflectAgreeing, replaceEnding } from './agreement'
+import { inflectAgreeing } from './agreement'
+import { replaceEnding } from './endings'
 import type { Inflectable, WordForms } from './inflection'
 
 /** What Spanish and Portuguese do differently in nouns and adjectives. */

@@ -1,3 +1,4 @@
+import { withEndings } from './endings'
 import type { Inflectable, WordForms } from './inflection'
 
 const PRONOUNS = ['nya', 'ku', 'mu']
@@ -33,25 +34,22 @@ export function indonesianStem(word: Inflectable): string | undefined {
   return /^(?:ber|ter).{3}/.test(verb) ? verb.slice(3) : undefined
 }
 
-const withSuffixes = (word: string, suffixes: string[]): string[] =>
-  suffixes.map((suffix) => word + suffix)
-
 const withTer = (root: string): string => `ter${root}`.replace(/^terr/, 'ter')
 
 function verbForms(word: Inflectable): string[] {
   const [negation = ''] = NEGATION.exec(word.term) ?? []
   const [verb = '', ...rest] = word.term.slice(negation.length).split(' ')
   const stem = indonesianStem(word)
-  const forms = [verb, ...withSuffixes(verb, [...(stem ? ['lah'] : PARTICLES), 'nya'])]
+  const forms = [verb, ...withEndings(verb, [...(stem ? ['lah'] : PARTICLES), 'nya'])]
   if (stem) forms.push(stem, `${stem}lah`)
   if (stem && verb.startsWith('me') && !classesOf(word).includes('intransitive')) {
     const root = stem.replace(/^(.{4,})kan$/, '$1')
     forms.push(root, ...['di', 'ku', 'kau'].map((prefix) => prefix + stem))
-    forms.push(`di${stem}nya`, ...withSuffixes(verb, PRONOUNS))
+    forms.push(`di${stem}nya`, ...withEndings(verb, PRONOUNS))
     if (!verb.startsWith('mempe')) forms.push(withTer(root))
   }
   const phrases = forms.map((form) => negation + [form, ...rest].join(' '))
-  return rest.length > 0 ? [...phrases, ...withSuffixes(word.term, [...PRONOUNS, 'lah'])] : phrases
+  return rest.length > 0 ? [...phrases, ...withEndings(word.term, [...PRONOUNS, 'lah'])] : phrases
 }
 
 /** The plural doubles the first word, unless it is a name or doubled already. */
@@ -62,14 +60,14 @@ function doubled(term: string): string[] {
 
 function nounForms(term: string): string[] {
   const plurals = doubled(term)
-  return [...plurals, ...[term, ...plurals].flatMap((noun) => withSuffixes(noun, PRONOUNS))]
+  return [...plurals, ...[term, ...plurals].flatMap((noun) => withEndings(noun, PRONOUNS))]
 }
 
 function adjectiveForms(term: string): string[] {
   // Derived words and long loans, such as mingguan and tradisional, are compared with paling.
   const isRoot = term.length <= LONGEST_ROOT && !/[ A-Z-]|^(?:ber|ter|me[mn]).{4}/.test(term)
-  const degrees = isRoot ? [withTer(term), `se${term}`, ...doubled(term)] : []
-  return [...degrees, ...withSuffixes(term, [...PARTICLES, 'nya'])]
+  const degrees = isRoot ? [withTer(term), `se${term}`, `se${term}nya`, ...doubled(term)] : []
+  return [...degrees, ...withEndings(term, [...PARTICLES, 'nya'])]
 }
 
 function otherForms(word: Inflectable): string[] {
@@ -77,9 +75,9 @@ function otherForms(word: Inflectable): string[] {
   if (pos === 'verb') return verbForms(word)
   if (pos === 'noun') return nounForms(term)
   if (pos === 'adjective') return adjectiveForms(term)
-  if (pos === 'preposition') return term.length > 2 ? withSuffixes(term, PRONOUNS) : []
+  if (pos === 'preposition') return term.length > 2 ? withEndings(term, PRONOUNS) : []
   if (pos === 'number') return term.startsWith('satu') ? [] : [`ke${term}`]
-  return pos === 'phrase' || pos === 'conjunction' ? [] : withSuffixes(term, PARTICLES)
+  return pos === 'phrase' || pos === 'conjunction' ? [] : withEndings(term, PARTICLES)
 }
 
 export const inflectIndonesian = (word: Inflectable): WordForms => ({

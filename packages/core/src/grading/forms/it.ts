@@ -1,4 +1,5 @@
-import { inflectAgreeing, replaceEnding, withLastWordJoined } from './agreement'
+import { inflectAgreeing, withLastWordJoined } from './agreement'
+import { replaceEnding } from './endings'
 import type { Inflectable, WordForms } from './inflection'
 import { italianVerbForms } from './itVerbs'
 

@@ -1,4 +1,4 @@
-import { withEndings } from './agreement'
+import { withEndings } from './endings'
 import { FUTURES, IRREGULAR_PASTS, OTHER_FORMS, PRESENTS, WITHOUT_ISC } from './itIrregular'
 
 export interface ItalianConjugation {

@@ -1,4 +1,4 @@
-import { withEndings } from './agreement'
+import { withEndings } from './endings'
 import { conjugateItalian } from './itConjugation'
 
 const REFLEXIVES = 'mi ti si ci vi'

@@ -1,5 +1,6 @@
+import { withEndings } from './endings'
 import type { Inflectable, WordForms } from './inflection'
-import { conjugate, withEndings } from './jaVerbs'
+import { conjugate } from './jaVerbs'
 
 /*
  * The values of `class`:

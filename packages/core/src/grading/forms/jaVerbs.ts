@@ -1,3 +1,5 @@
+import { withEndings } from './endings'
+
 /** The bases of a Japanese verb, to which every ending is added. */
 export interface VerbBases {
   negative: string
@@ -41,9 +43,6 @@ const ENDINGS = {
   past: ['', 'ら', 'り'],
   derived: ['る', 'ます', 'ました', 'ません', 'ない', 'た', 'て'],
 }
-
-export const withEndings = (stem: string, endings: readonly string[]): string[] =>
-  endings.map((ending) => stem + ending)
 
 function godanBases(verb: string): VerbBases | undefined {
   const stem = verb.slice(0, -1)

@@ -1,4 +1,4 @@
-import { replaceEnding } from './agreement'
+import { replaceEnding } from './endings'
 import { endings, inflectNominal, withoutAcute, type NominalRules } from './iberianNominals'
 import type { Inflectable, WordForms } from './inflection'
 import { portugueseVerbForms } from './ptVerbs'

@@ -1,4 +1,4 @@
-import { replaceEnding } from './agreement'
+import { replaceEnding } from './endings'
 import { splitAtVerb } from './iberianNominals'
 import type { Inflectable } from './inflection'
 import { PORTUGUESE_IRREGULARS, type PortugueseIrregularity } from './ptIrregular'

@@ -97,6 +97,12 @@ function nounForms(word: Inflectable): WordForms {
   }
 }
 
+// prettier-ignore
+const COMPARATIVES_IN_E: Partial<Record<string, string>> = {
+  богат: 'богаче', густ: 'гуще', дешёв: 'дешевле', крут: 'круче', молод: 'моложе', прост: 'проще',
+  твёрд: 'твёрже', толст: 'толще', част: 'чаще', чист: 'чище',
+}
+
 /** Short forms and the comparative, which adjectives of relation and participles in -щий lack. */
 function gradedForms(adjective: string): string[] {
   if (/(?:[сц]кий|ской|[нщш]ий)$/.test(adjective)) return []
@@ -105,7 +111,9 @@ function gradedForms(adjective: string): string[] {
     ? stem.slice(0, -1)
     : withFleetingVowel(stem.replace(/[йь]н$|([^аеёиоуыэюяьй])н$/, '$1ен'))
   const participial = /[аеё]нн$/.test(stem) ? joinAll(masculine.replace(/ён$/, 'ен'), 'а о ы') : []
-  const comparative = /[гкх]$/.test(stem) ? [] : [`${stem}ее`]
+  const comparative = /[гкх]$/.test(stem)
+    ? []
+    : [COMPARATIVES_IN_E[stem] ?? `${stem.replace('ё', 'е')}ее`]
   const neuter = /[жчш]$/.test(stem) ? 'е' : 'о'
   return [masculine, ...participial, ...joinAll(stem, `а ${neuter} ы`), ...comparative]
 }

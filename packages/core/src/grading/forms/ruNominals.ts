@@ -1,9 +1,10 @@
 import { joinAll, syllableCount } from './ruSpelling'
+import { byStress } from './ruStress'
 
 /**
  * The forms for each of twelve slots: the nominative, genitive, dative, accusative, instrumental
  * and prepositional, singular and then plural. A slot holds more than one where the choice hangs on
- * the stress or on whether the word is animate.
+ * whether the word is animate.
  */
 export type Cases = string[][]
 
@@ -54,11 +55,11 @@ function masculineStem(noun: string, plural?: string): string {
 
 function singularCases(noun: string, gender: string, plural?: string): Cases {
   const stem = noun.slice(0, -1)
-  const o = /[жшчщц]$/.test(stem) ? 'ой/ей' : 'ой'
+  const o = /[жшчщц]$/.test(stem) ? byStress(noun, 'ой', 'ей') : 'ой'
   if (noun.endsWith('мя')) return cases(stem, 'я ени ени я енем ени')
   if (noun.endsWith('ия')) return cases(stem, 'я и и ю ей и')
   if (noun.endsWith('а')) return cases(stem, `а ы е у ${o} е`)
-  if (noun.endsWith('я')) return cases(stem, 'я и е ю ей/ёй е')
+  if (noun.endsWith('я')) return cases(stem, `я и е ю ${byStress(noun, 'ёй', 'ей')} е`)
   if (noun.endsWith('о')) return cases(stem, 'о а у о ом е')
   if (/[цщж]е$/.test(noun)) return cases(stem, 'е а у е ем е')
   if (noun.endsWith('ё')) return cases(stem, 'ё я ю ё ём е')
@@ -66,8 +67,8 @@ function singularCases(noun: string, gender: string, plural?: string): Cases {
   if (/^(?:мать|дочь)$/.test(noun)) return cases(stem, 'ь ери ери ь ерью ери')
   if (gender === 'f') return cases(stem, 'ь и и ь ью и')
   const oblique = masculineStem(noun, plural)
-  const hard = /[жшчщц]$/.test(noun) ? 'а у а ом/ем е' : 'а у а ом е'
-  const soft = noun.endsWith('ий') ? 'я ю я ем и' : `я ю я ${noun.endsWith('й') ? 'ем' : 'ем/ём'} е`
+  const hard = `а у а ${/[жшчщц]$/.test(noun) ? byStress(noun, 'ом', 'ем') : 'ом'} е`
+  const soft = noun.endsWith('ий') ? 'я ю я ем и' : `я ю я ${byStress(noun, 'ём', 'ем')} е`
   const slots = cases(oblique, /[ьй]$/.test(noun) ? soft : hard)
   slots[2]?.push(noun)
   return [[noun], ...slots]
@@ -95,7 +96,8 @@ function genitivePlural(noun: string, plural: string, gender: string): string[] 
   if (gender === 'pl')
     return [withFleetingVowel(stem), ...joinAll(stem, /[лт]и$/.test(plural) ? 'ей' : 'ов')]
   if (/[аяоеё]$/.test(noun)) return [withFleetingVowel(stem)]
-  return joinAll(stem, stem.endsWith('ц') ? 'ов ев' : /[рдт]и$/.test(plural) ? 'ей' : 'ов')
+  if (stem.endsWith('ц')) return joinAll(stem, byStress(noun, 'ов', 'ев'))
+  return joinAll(stem, /[рдт]и$/.test(plural) ? 'ей' : 'ов')
 }
 
 function pluralCases(noun: string, plural: string, gender: string, given?: string): Cases {

@@ -1,3 +1,4 @@
+import { withEndings } from './endings'
 import type { Inflectable, WordForms } from './inflection'
 
 /*
@@ -10,10 +11,11 @@ import type { Inflectable, WordForms } from './inflection'
  */
 
 const ASPECTS = ['了', '过', '過', '着', '著']
-const DEGREES = ['很', '非常', '太', '更', '最']
+const DEGREES = ['很', '非常', '太', '更', '最', '真', '比较', '有点', '有点儿', '不', '不太']
+/** Adjectives of two characters that double each: 漂漂亮亮. */
+const DOUBLING =
+  /^(?:漂亮|高兴|干净|清楚|认真|安静|舒服|简单|快乐|开心|明白|整齐|老实|仔细|平安|健康|热闹|结实|普通|轻松|奇怪|辛苦|客气)$/
 
-const withEndings = (stem: string, endings: readonly string[]): string[] =>
-  endings.map((ending) => stem + ending)
 const withOpenings = (openings: readonly string[], stem: string): string[] =>
   openings.map((opening) => opening + stem)
 
@@ -33,6 +35,8 @@ function verbForms(verb: string, classes: readonly string[]): string[] {
   return [
     ...always,
     ...withOpenings(['在', '正在'], verb),
+    ...(object === '' ? [] : ['个', '了个', '一个'].map((measure) => head + measure + object)),
+    ...(/.[出起]$/.test(verb) ? [`${verb}来`] : []),
     ...withEndings(head, afterHead).map((start) => start + object),
   ]
 }
@@ -50,6 +54,7 @@ function adjectiveForms(term: string): WordForms {
       ...withOpenings(DEGREES, term),
       `太${term}了`,
       ...(term.length === 1 ? withEndings(doubled, ['的', '地']) : []),
+      ...(DOUBLING.test(term) ? withEndings(doubled, ['', '的', '地']) : []),
     ],
   }
 }

@@ -4,6 +4,7 @@ import { gunzipSync } from 'node:zlib'
 import { unvowelled } from '@vocab/core/grading'
 import { romanizeArabic } from '../../aids/arRomanization'
 import type { Cell } from '../../source'
+import type { AidAgreement } from '../aidAudits'
 
 // Needs, under aids/ in the reference directory:
 // - arramooz/: these CSV files from data/nouns and data/verbs of linuxscout/arramooz
@@ -16,7 +17,7 @@ const PLURAL_COLUMN = 12
 /** The vowel of the present in each of the six classes of simple verbs. */
 const PRESENT_VOWELS = ['', '\u064F', '\u0650', '\u064E', '\u064E', '\u064F', '\u0650']
 
-interface Agreement {
+interface AidAgreement {
   name: string
   checked: number
   misses: string[]
@@ -71,7 +72,7 @@ function compare(
   name: string,
   rows: { id: string; ours?: string; known?: string[] }[],
   agrees: (ours: string, theirs: string) => boolean,
-): Agreement {
+): AidAgreement {
   const checked = rows.flatMap(({ id, ours, known }) =>
     ours && known ? [{ id, ours, known }] : [],
   )
@@ -84,7 +85,7 @@ function compare(
 }
 
 /** Compares single words with Arramooz, and their romanisation with Wiktionary. */
-export function auditArabicAids(cells: Cell[], referenceDir: string): Agreement[] {
+export function auditArabicAids(cells: Cell[], referenceDir: string): AidAgreement[] {
   const nouns = NOUN_FILES.flatMap((name) => readTable(referenceDir, name))
   const verbs = readTable(referenceDir, 'verb_dic_data-net').map((row) => row[2] ?? '')
   const byLetters = (words: string[]): Entries =>

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs'
 import { germanPlurals } from '@vocab/core/grading'
 import type { Cell } from '../../source'
+import type { AidAgreement } from '../aidAudits'
 
 /** Frank Richter's Ding dictionary, from Debian's trans-de-en. */
 const DICTIONARY = '/usr/share/trans/de-en'
@@ -42,9 +43,7 @@ function readDictionary(): Dictionary {
 }
 
 /** Compares plurals and participles with Ding, wherever it has the word. */
-export function auditGermanAids(
-  cells: Cell[],
-): { name: string; checked: number; misses: string[] }[] {
+export function auditGermanAids(cells: Cell[]): AidAgreement[] {
   const { plurals, verbWords } = readDictionary()
   const nouns = cells.flatMap(({ id, term, fields }) => {
     const [ours] = germanPlurals({ term, pos: 'noun', traits: fields })

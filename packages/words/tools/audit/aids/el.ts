@@ -2,6 +2,7 @@ import { execFileSync } from 'node:child_process'
 import { aoristOf } from '../../aids/el'
 import { romanizeGreek } from '../../aids/elRomanize'
 import { readConcepts, type Cell } from '../../source'
+import type { AidAgreement } from '../aidAudits'
 import { findUnknownTerms } from '../spelling'
 
 /**
@@ -32,9 +33,7 @@ const coarse = (sounds: string): string =>
     .replace(/(.)\1/g, '$1')
 
 /** Needs Debian's espeak-ng, and hunspell with hunspell-el. */
-export function auditGreekAids(
-  cells: Cell[],
-): { name: string; checked: number; misses: string[] }[] {
+export function auditGreekAids(cells: Cell[]): AidAgreement[] {
   const words = cells.filter(({ term }) => !/[ ,]/.test(term))
   const spoken = execFileSync('espeak-ng', ['-q', '--ipa', '-v', 'el'], {
     input: words.map(({ term }) => `${term}.\n`).join('\n'),

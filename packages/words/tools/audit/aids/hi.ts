@@ -1,6 +1,7 @@
 import { hindiAids } from '../../aids/hi'
 import { readTable } from '../../reference'
 import type { Cell } from '../../source'
+import type { AidAgreement } from '../aidAudits'
 import { compareRomanizations, readWiktionaryRomanizations } from './wiktionaryRomanizations'
 
 /** Wiktionary mixes several schemes. What is left to compare is the letters, above all each a. */
@@ -18,10 +19,7 @@ const fold = (romanized: string): string =>
     .replace(/(.)\1/g, '$1')
 
 /** Needs Wiktionary's romanisations, and `gender/hi.tsv`. */
-export function auditHindiAids(
-  cells: Cell[],
-  referenceDir: string,
-): { name: string; checked: number; misses: string[] }[] {
+export function auditHindiAids(cells: Cell[], referenceDir: string): AidAgreement[] {
   const ours = cells.map((cell) => ({
     ...cell,
     romanized: hindiAids(cell, 'noun').romanized ?? '',

@@ -90,8 +90,8 @@ export function auditJapaneseAids(cells: Cell[]): AidAgreement[] {
   )
 
   return [
-    agreement('romanisation (IPADIC)', romanized),
-    agreement('polite form (IPADIC)', polite),
-    agreement("synonyms' readings (EDICT)", synonyms),
+    agreement('romanisation', romanized),
+    agreement('polite form', polite),
+    agreement("synonyms' readings", synonyms),
   ]
 }

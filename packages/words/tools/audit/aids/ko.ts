@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process'
 import { koreanAids } from '../../aids/ko'
 import { readConcepts, type Cell } from '../../source'
+import type { AidAgreement } from '../aidAudits'
 import { compareRomanizations, readWiktionaryRomanizations } from './wiktionaryRomanizations'
 
 const fold = (romanized: string): string => romanized.toLowerCase().replace(/[^a-z]/g, '')
@@ -15,10 +16,7 @@ function unknownWords(words: string[]): Set<string> {
 }
 
 /** Needs Wiktionary's romanisations, and Debian's hunspell-ko for the polite forms. */
-export function auditKoreanAids(
-  cells: Cell[],
-  referenceDir: string,
-): { name: string; checked: number; misses: string[] }[] {
+export function auditKoreanAids(cells: Cell[], referenceDir: string): AidAgreement[] {
   const partsOfSpeech = new Map(readConcepts().map(({ id, pos }) => [id, pos]))
   const ours = cells.map((cell) => {
     const { romanized = '', grammar } = koreanAids(cell, partsOfSpeech.get(cell.id) ?? 'noun')
@@ -29,7 +27,7 @@ export function auditKoreanAids(
   return [
     compareRomanizations(ours, readWiktionaryRomanizations(referenceDir, 'ko'), fold),
     {
-      name: 'polite',
+      name: 'polite form',
       checked: predicates.length,
       misses: predicates
         .filter(({ polite }) => unknown.has(polite))

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
 import type { Cell } from '../../source'
+import type { AidAgreement } from '../aidAudits'
 
 /**
  * The stress lexicon of Nickolay Shmyrev's Russian voice for Festival. Copy it from Debian's
@@ -32,10 +33,7 @@ function stressedVowel(word: string): number {
   return vowelCount(word.slice(0, end))
 }
 
-export function auditRussianAids(
-  cells: Cell[],
-  referenceDir: string,
-): { name: string; checked: number; misses: string[] }[] {
+export function auditRussianAids(cells: Cell[], referenceDir: string): AidAgreement[] {
   const stresses = readStresses(referenceDir)
   const measure = (name: string, texts: string[]) => {
     // A word without a mark is a miss even where the lexicon lacks it.

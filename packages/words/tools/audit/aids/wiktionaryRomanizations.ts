@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs'
 import path from 'node:path'
+import type { AidAgreement } from '../aidAudits'
 
 /**
  * The romanisations that English Wiktionary gives for each word. It needs
@@ -25,7 +26,7 @@ export function compareRomanizations(
   ours: { id: string; term: string; romanized: string }[],
   known: Map<string, string[]>,
   fold: (romanized: string) => string,
-): { name: string; checked: number; misses: string[] } {
+): AidAgreement {
   const listed = ours.filter(({ term }) => known.has(term))
   const misses = listed.flatMap(({ id, term, romanized }) => {
     const theirs = known.get(term) ?? []
@@ -33,5 +34,5 @@ export function compareRomanizations(
       ? []
       : [`${id}: ${term} ${romanized}, not ${theirs.join(', ')}`]
   })
-  return { name: 'romanized', checked: listed.length, misses }
+  return { name: 'romanisation', checked: listed.length, misses }
 }

@@ -13,14 +13,14 @@ export function auditChineseAids(cells: Cell[], referenceDir: string): AidAgreem
   const synonyms = cells.flatMap(synonymsOf).filter(({ term }) => entries.has(term))
   return [
     {
-      name: 'measure word (CC-CEDICT)',
+      name: 'measure word',
       checked: measured.length,
       misses: measured
         .filter(({ term, fields }) => !fields.mw?.some((mw) => columnOf(term, 2).includes(mw)))
         .map(({ term, fields }) => `${term}: ${fields.mw}, not ${columnOf(term, 2)}`),
     },
     {
-      name: "synonyms' pinyin (CC-CEDICT)",
+      name: "synonyms' pinyin",
       checked: synonyms.length,
       misses: synonyms
         .filter(({ term, readings }) => !readings.some((ours) => columnOf(term, 1).includes(ours)))
