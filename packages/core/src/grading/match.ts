@@ -73,7 +73,7 @@ function matchJapanese(typed: string, word: Readable, spellings: string[]): Leni
     const isAsShown = withoutGaps(prepare(word.romanized ?? '', 'ja')) === withoutGaps(typed)
     if (isAsShown || inKana.some((kana) => matchesRomaji(kana, typed))) return 'romaji'
   }
-  if (!hasKanji(typed)) return null
+  if (!hasKanji(typed) || !/[ぁ-ヶ]/.test(typed)) return null
   const readings = word.readings.filter(createKanaTest(typed))
   if (readings.length === 0) return null
   // Kana that stand for kanji never shorten the text, and a spelling's own last kana stays.

@@ -28,7 +28,7 @@ function decline(word: string, endings: string): Cases {
 const NOUN_ENDINGS: [gender: string, pattern: RegExp, endings: string][] = [
   // The months and long words in -ιο are learned, and always move their accent. Others may keep it.
   ['mf', /(?:ουάριος|βριος|Μάρτιος|ρίλιος|ού[νλ]ιος)$/, 'ος ^ου ο/ε οι ^ων ^ους'],
-  ['n', /^.{6,}ιο$/, 'ο ^ου ο α ^ων α'],
+  ['n', /^.{5,}ιο$/, 'ο ^ου ο α ^ων α'],
   ['mf', /[οό]ς$/, 'ος ου/^ου ο/ε οι ων/^ων ους/^ους'],
   ['mf', /έας$/, 'έας έα έα είς έων είς'],
   ['mf', /άς$/, 'άς ά ά άδες άδων άδες'],

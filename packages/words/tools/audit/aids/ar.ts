@@ -17,11 +17,6 @@ const PLURAL_COLUMN = 12
 /** The vowel of the present in each of the six classes of simple verbs. */
 const PRESENT_VOWELS = ['', '\u064F', '\u0650', '\u064E', '\u064E', '\u064F', '\u0650']
 
-interface AidAgreement {
-  name: string
-  checked: number
-  misses: string[]
-}
 type Entries = Map<string, string[]>
 
 function groupEntries(pairs: [key: string, value: string][]): Entries {
