@@ -5,7 +5,7 @@ import { synonymsOf, type Cell } from '../../source'
 import type { AidAgreement } from '../aidAudits'
 
 export function auditChineseAids(cells: Cell[], referenceDir: string): AidAgreement[] {
-  const entries = groupBy(readTable(referenceDir, 'aids/zh-cedict.tsv'), ([term]) => [term])
+  const entries = groupBy(readTable(referenceDir, 'aids/zh-cedict.tsv'), ([term = '']) => [term])
   const columnOf = (term: string, column: number): string[] =>
     (entries.get(term) ?? []).flatMap((entry) => entry[column]?.split(';') ?? []).filter(Boolean)
 
@@ -13,14 +13,14 @@ export function auditChineseAids(cells: Cell[], referenceDir: string): AidAgreem
   const synonyms = cells.flatMap(synonymsOf).filter(({ term }) => entries.has(term))
   return [
     {
-      name: 'measure word (CC-CEDICT)',
+      name: 'measure word',
       checked: measured.length,
       misses: measured
         .filter(({ term, fields }) => !fields.mw?.some((mw) => columnOf(term, 2).includes(mw)))
         .map(({ term, fields }) => `${term}: ${fields.mw}, not ${columnOf(term, 2)}`),
     },
     {
-      name: "synonyms' pinyin (CC-CEDICT)",
+      name: "synonyms' pinyin",
       checked: synonyms.length,
       misses: synonyms
         .filter(({ term, readings }) => !readings.some((ours) => columnOf(term, 1).includes(ours)))
