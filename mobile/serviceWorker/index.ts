@@ -16,8 +16,10 @@ registerRoute(
   ({ url }) => LANGUAGE_FILES.includes(url.pathname),
   async ({ request, event }) => {
     const response = (await pairCopy.find(request)) ?? (await fetch(request))
-    if (response.status === 404) event.waitUntil(handOverToNextVersion())
-    return response
+    if (response.status !== 404) return response
+    event.waitUntil(handOverToNextVersion())
+    // A body that the page never reads would keep this worker busy, and so in charge.
+    return Response.error()
   },
 )
 registerRoute(
