@@ -28,17 +28,19 @@ export function queueWords(
   maxStubborn: number,
 ): Queues {
   const queues: Queues = { due: [], unmet: [], waiting: [] }
+  const due: { word: Word; memory: Memory; chance: number }[] = []
   for (const word of words) {
     const memory = memories[word.id]
-    queues[!memory ? 'unmet' : isDue(memory, date) ? 'due' : 'waiting'].push(word)
+    if (memory && isDue(memory, date))
+      due.push({ word, memory, chance: chanceOfRecall(memory, date) })
+    else queues[memory ? 'waiting' : 'unmet'].push(word)
   }
-  const due = sortedBy(queues.due, ({ id }) => chanceOfRecall(memories[id] as Memory, date))
-  const overLimit = new Set(due.filter(({ id }) => isStubborn(memories[id])).slice(maxStubborn))
-  return {
-    due: due.filter((word) => !overLimit.has(word)),
-    unmet: queues.unmet,
-    waiting: [...queues.waiting, ...overLimit],
+  let stubborn = 0
+  for (const { word, memory } of due.sort((a, b) => a.chance - b.chance)) {
+    const isOverLimit = isStubborn(memory) && (stubborn += 1) > maxStubborn
+    queues[isOverLimit ? 'waiting' : 'due'].push(word)
   }
+  return queues
 }
 
 /** The first words, with those that share a prompt or a term kept apart where the count allows. */

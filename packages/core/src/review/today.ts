@@ -1,7 +1,7 @@
 import { createClashCheck } from '../session/choose'
 import type { Word } from '../word'
 import { queueWords, stubbornLimit, takeApart } from './chooseWords'
-import type { Memories } from './memory'
+import type { Memories, Memory } from './memory'
 
 export const DAILY_GOALS = [10, 20, 30, 50] as const
 export type DailyGoal = (typeof DAILY_GOALS)[number]
@@ -42,13 +42,17 @@ function planRound(request: TodayRequest, spent: Spent): Round {
   const clashes = createClashCheck()
   const reviews = takeApart(queueWords(openWords, memories, date, maxStubborn).due, room, clashes)
   const newRoom = Math.min(room - reviews.length, Math.floor(goal / 2) - spent.newWords)
-  const unmet = sourceWords.filter(({ id }) => !memories[id])
+  const unmet = newRoom > 0 ? sourceWords.filter(({ id }) => !memories[id]) : []
   return { reviews, newWords: takeApart(unmet, newRoom, clashes) }
 }
 
 /** What is left of the day's goal: reviews first, then new words up to half of it. */
 export function planToday(request: TodayRequest): Today {
-  const metToday = Object.values(request.memories).filter((m) => m.reviewedOn === request.date)
+  const { memories, date } = request
+  // By key, since V8 takes over twice as long for the values of a large object.
+  const metToday = Object.keys(memories)
+    .map((id) => memories[id] as Memory)
+    .filter(({ reviewedOn }) => reviewedOn === date)
   const done = metToday.length
   const round = planRound(request, {
     words: done,
