@@ -4,6 +4,7 @@ import express, { type Express } from 'express'
 import type { Logger } from 'winston'
 import type { AccountStore } from './accounts/accountStore'
 import { apiRoutes } from './http/apiRoutes'
+import { dropForwardedPorts } from './http/clientLimits'
 import { answerWithRefusal } from './http/refusals'
 import { refuseLargeBody } from './http/requestBody'
 import { logRequests } from './http/requestLog'
@@ -16,6 +17,7 @@ const PREFLIGHT_CACHE_SECONDS = 7200
 export function createApp(settings: Settings, store: AccountStore, logger: Logger): Express {
   const app = express()
   app.set('trust proxy', settings.trustProxy || false)
+  if (settings.trustProxy) app.use(dropForwardedPorts)
   if (logger.isLevelEnabled('http')) app.use(logRequests(logger))
   app.use(securityHeaders(settings))
   app.use(cors({ origin: settings.corsOrigins, maxAge: PREFLIGHT_CACHE_SECONDS }))

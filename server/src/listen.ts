@@ -2,7 +2,7 @@ import { once } from 'node:events'
 import { createServer } from 'node:http'
 import { isIPv6, type AddressInfo } from 'node:net'
 import gracefulShutdown from 'http-graceful-shutdown'
-import { sweepExpiredRows } from './accounts/sweep'
+import { createSweeper, sweepExpiredRows } from './accounts/sweep'
 import { createApp } from './app'
 import { openDatabase } from './database/openDatabase'
 import { createLogger, describeError } from './logger'
@@ -30,8 +30,9 @@ export async function listen(settings: Settings, now = Date.now): Promise<Listen
   const server = createServer({ requestTimeout: REQUEST_TIMEOUT_MS }, app)
   await once(server.listen({ port: settings.port, host: settings.host }), 'listening')
 
+  const sweep = createSweeper(store)
   const sweeper = setInterval(() => {
-    sweepExpiredRows(store).catch((error: unknown) =>
+    sweep().catch((error: unknown) =>
       logger.error('Expired rows could not be swept.', describeError(error)),
     )
   }, SWEEP_INTERVAL_MS)

@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url'
 import { listen } from './listen'
-import { SettingError, readSettings } from './settings'
+import { readSettings } from './settings'
+import { SettingError } from './settings/environment'
 
 // Relative to this source file. A bundle that lives elsewhere sets WEB_DIR.
 const DEFAULT_WEB_DIR = fileURLToPath(new URL('../../dist/web', import.meta.url))

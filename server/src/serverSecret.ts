@@ -1,9 +1,10 @@
 import { randomBytes } from 'node:crypto'
 import { linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs'
 import { dirname, join } from 'node:path'
-import { DATA_DIR, type Settings } from './settings'
+import type { Settings } from './settings'
+import { DATA_DIR } from './settings/databaseSettings'
 
-/** The key for codes and tokens. It is kept out of the database, so a leaked table lacks it. */
+/** The key for codes. It is kept out of the database, so a leaked table lacks it. */
 export function loadServerSecret({ serverSecret, database }: Settings): string {
   if (serverSecret) return serverSecret
   const directory = database.kind === 'sqlite' ? dirname(database.path) : DATA_DIR

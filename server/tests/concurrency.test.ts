@@ -53,7 +53,7 @@ async function requestCode(email: string) {
 }
 
 const signInAs = (api: Api, sub: string, email?: string) =>
-  api.signInWithProvider('google', google.mintIdToken({ sub, email }))
+  api.signInWithProvider('google', google.mintIdToken({ sub, email, hd: 'example.com' }))
 
 test('fifty parallel guesses get five tries', async () => {
   const email = 'guessed@example.com'
@@ -68,7 +68,13 @@ test('fifty parallel guesses get five tries', async () => {
 test.each([2, 2, 2, 20])('%i parallel uses of a right code give one success', async (count) => {
   const code = await requestCode('twice@example.com')
   const uses = inParallel(count, (api) => api.verifyCode('twice@example.com', code))
-  expect(await tally(uses)).toEqual({ success: 1, wrong_code: count - 1 })
+  expect(await tally(uses)).toEqual({ success: 1, code_used: count - 1 })
+})
+
+test('parallel uses of one id token give one success', async () => {
+  const idToken = google.mintIdToken({ sub: 'replayed' })
+  const uses = inParallel(20, (api) => api.signInWithProvider('google', idToken))
+  expect(await tally(uses)).toEqual({ success: 1, invalid_id_token: 19 })
 })
 
 test('parallel requests for one address send five mails', async () => {

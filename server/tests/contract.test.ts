@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto'
 import { createApiClient } from '@vocab/api/client'
 import { describeContract } from '../../packages/api/tests/contract'
 import { listen } from '../src/listen'
@@ -6,16 +7,24 @@ import { startOpenIdProvider, startSmtpServer } from './support'
 import type { OpenIdProvider, SmtpServer } from './support'
 import { createTestDatabase } from './support/testDatabase'
 
+const clock = { now: Date.now }
+const sha256 = (text: string) => createHash('sha256').update(text).digest('hex')
+
 let smtp: SmtpServer
 let issuers: { google: OpenIdProvider; apple: OpenIdProvider }
 
 beforeAll(async () => {
   smtp = await startSmtpServer()
-  issuers = { google: await startOpenIdProvider(), apple: await startOpenIdProvider() }
+  const now = () => clock.now()
+  issuers = {
+    google: await startOpenIdProvider({ now }),
+    apple: await startOpenIdProvider({ now }),
+  }
 })
 afterAll(() => Promise.all([smtp.stop(), issuers.google.stop(), issuers.apple.stop()]))
 
 describeContract('the server', async ({ getToken, now, sandbox, providers }) => {
+  clock.now = now
   const database = await createTestDatabase()
   const env = {
     ...database.env,
@@ -33,7 +42,8 @@ describeContract('the server', async ({ getToken, now, sandbox, providers }) => 
   return {
     api: createApiClient({ baseUrl: server.url, getToken }),
     lastCode: smtp.lastCode,
-    mintIdToken: (provider, claims) => issuers[provider].mintIdToken({ ...claims }),
+    mintIdToken: (provider, claims, nonce) =>
+      issuers[provider].mintIdToken({ ...claims, nonce: nonce && sha256(nonce) }),
     stop: () => server.close().then(database.remove),
   }
 })

@@ -104,10 +104,42 @@ test.each([
   expect(statuses).toEqual(expected)
 })
 
+test.each([
+  ['1', ['192.0.2.1:50001', '192.0.2.1:50002', '192.0.2.1', '192.0.2.2:50001']],
+  ['1', ['[2001:db8::1]:50001', '[2001:db8::1]:50002', '2001:db8::2', '[2001:db8:1::1]']],
+  [
+    'loopback, 10.0.0.0/8',
+    ['192.0.2.1:1, 10.0.0.1:2', '192.0.2.1:3, 10.0.0.2:4', '192.0.2.1', '192.0.2.2:1, 10.0.0.1:2'],
+  ],
+])('with TRUST_PROXY=%s, a forwarded port makes no new client: %j', async (TRUST_PROXY, hops) => {
+  const server = await forThisTest(startServer({ TRUST_PROXY, SIGN_INS_PER_CLIENT_PER_HOUR: '1' }))
+  const statuses: number[] = []
+  for (const forwarded of hops) {
+    const request = { method: 'POST', headers: { 'X-Forwarded-For': forwarded } }
+    statuses.push((await fetch(`${server.url}/auth/code/verify`, request)).status)
+  }
+  expect(statuses).toEqual([400, 429, 429, 400])
+})
+
 test('both ways of signing in share one limit per client', async () => {
   const api = apiAt(await forThisTest(startServer({ SIGN_INS_PER_CLIENT_PER_HOUR: '1' })))
   await expectRefusal(api.verifyCode(ANA, '123456'), 'wrong_code')
-  await expectRefusal(api.signInWithProvider('google', 'token'), 'rate_limited')
+  await expect(api.signInWithProvider('google', 'token')).rejects.toMatchObject({
+    reason: 'rate_limited',
+    retryAfterSeconds: expect.closeTo(3600, -3),
+  })
+})
+
+test('store receipts are limited per client, and refused in words without settings', async () => {
+  const settings = { RECEIPTS_PER_CLIENT_PER_HOUR: '2', BILLING_SANDBOX: 'true' }
+  const server = await forThisTest(startServer(settings))
+  const api = apiAt(server)
+  await expectRefusal(api.verifyEntitlement('eyJh.eyJi.c'), 'receipt_unsupported')
+  await expectRefusal(api.verifyEntitlement('purchase.token'), 'receipt_unsupported')
+  await expectRefusal(api.verifyEntitlement('purchase.token'), 'rate_limited')
+  await expect(api.verifyEntitlement(receipt)).resolves.toMatchObject({ premium: true })
+  await server.stop()
+  expect(server.output()).toMatch(/Set APP_STORE_ROOT_FILE.*Set PLAY_SERVICE_ACCOUNT_FILE/s)
 })
 
 test.each([
@@ -118,6 +150,9 @@ test.each([
   ['SERVER_SECRET', 'short'],
   ['CODES_PER_CLIENT_PER_HOUR', 'many'],
   ['TRUST_PROXY', 'true'],
+  ['APP_STORE_ROOT_FILE', 'package.json'],
+  ['PLAY_SERVICE_ACCOUNT_FILE', 'package.json'],
+  ['PLAY_SERVICE_ACCOUNT_FILE', 'missing.json'],
 ])('%s=%s is refused by name, without its value', (name, value) => {
   const read = () => readSettings({ [name]: value }, '')
   expect(read).toThrow(`${name} must be`)

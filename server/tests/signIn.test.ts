@@ -71,7 +71,9 @@ describe('the sign-in mail', () => {
 })
 
 describe('id tokens', () => {
-  const signIn = (idToken: string) => apiAt(server).signInWithProvider('google', idToken)
+  const signIn = (idToken: string, nonce?: string) =>
+    apiAt(server).signInWithProvider('google', idToken, nonce)
+  const sha256 = (text: string) => createHash('sha256').update(text).digest('hex')
 
   test('any of the client ids is an audience', async () => {
     const { userId } = await signIn(google.mintIdToken())
@@ -101,6 +103,21 @@ describe('id tokens', () => {
     )
   })
 
+  test('a used token is refused in another spelling of its signature too', async () => {
+    const idToken = google.mintIdToken()
+    // The last character of a 256-byte signature has four bits that mean nothing.
+    const respelled =
+      idToken.slice(0, -1) + String.fromCharCode(idToken.charCodeAt(idToken.length - 1) + 1)
+    await signIn(idToken)
+    await expectRefusal(signIn(respelled), 'invalid_id_token')
+  })
+
+  test('the nonce that can be read in a token does not unlock it', () =>
+    expectRefusal(
+      signIn(google.mintIdToken({ nonce: sha256('n') }), sha256('n')),
+      'invalid_id_token',
+    ))
+
   test("the right claims under another's signature are refused", () =>
     expectRefusal(signIn(apple.mintIdToken({ iss: google.issuer })), 'invalid_id_token'))
 
@@ -122,10 +139,14 @@ describe('id tokens', () => {
     }
 
     test('a token from the fragment signs in', async () => {
-      const { hash } = await authorize({ response_type: 'id_token', state: 's', nonce: 'n' })
+      const { hash } = await authorize({
+        response_type: 'id_token',
+        state: 's',
+        nonce: sha256('n'),
+      })
       const reply = new URLSearchParams(hash.slice(1))
       expect(reply.get('state')).toBe('s')
-      await expect(signIn(reply.get('id_token')!)).resolves.toHaveProperty('token')
+      await expect(signIn(reply.get('id_token')!, 'n')).resolves.toHaveProperty('token')
     })
 
     test('a token bought with a code and its verifier signs in', async () => {

@@ -27,12 +27,14 @@ function baseUrlProblem(baseUrl: string, allowPlainHttp: boolean): FailureReason
   return isAllowed ? null : 'insecure_url'
 }
 
-function failureReasonOf(error: unknown): FailureReason {
-  if (!isAxiosError(error)) return 'unreachable'
-  if (error.code === 'ETIMEDOUT') return 'timeout'
-  const reason = error.response?.data?.reason
-  if (Object.keys(REFUSAL_STATUS).includes(reason)) return reason
-  return (error.response?.status ?? 0) >= 500 ? 'server_error' : 'unreachable'
+function apiErrorOf(error: unknown): ApiError {
+  if (!isAxiosError(error)) return new ApiError('unreachable')
+  if (error.code === 'ETIMEDOUT') return new ApiError('timeout')
+  const { reason, retryAfterSeconds } = error.response?.data ?? {}
+  if (Object.keys(REFUSAL_STATUS).includes(reason)) {
+    return new ApiError(reason, Number.isFinite(retryAfterSeconds) ? retryAfterSeconds : undefined)
+  }
+  return new ApiError((error.response?.status ?? 0) >= 500 ? 'server_error' : 'unreachable')
 }
 
 // A Wi-Fi login page or a static host answers 200 to anything, so each reply's shape is checked.
@@ -56,6 +58,8 @@ function readEntitlement({ data }: AxiosResponse): VerifiedEntitlement {
   return { premium, plan, expiresAt }
 }
 
+const bearer = (token: string): { Authorization: string } => ({ Authorization: `Bearer ${token}` })
+
 export function createApiClient({
   baseUrl,
   getToken,
@@ -72,11 +76,11 @@ export function createApiClient({
 
   async function send(request: AxiosRequestConfig): Promise<AxiosResponse> {
     if (problem) throw new ApiError(problem)
-    // A locked keychain must not stop the four calls that need no account.
+    // A locked keychain must not stop the calls that need no account.
     const token = await getToken().catch(() => null)
-    const headers = { ...request.headers, ...(token ? { Authorization: `Bearer ${token}` } : {}) }
+    const headers = { ...(token ? bearer(token) : {}), ...request.headers }
     return http.request({ ...request, headers }).catch((error: unknown) => {
-      throw new ApiError(failureReasonOf(error))
+      throw apiErrorOf(error)
     })
   }
 
@@ -87,8 +91,9 @@ export function createApiClient({
     requestCode: (email, lang) =>
       post('/auth/code/request', { email }, { 'Accept-Language': lang }).then(readNothing),
     verifyCode: (email, code) => post('/auth/code/verify', { email, code }).then(readSignIn),
-    signInWithProvider: (provider, idToken) =>
-      post('/auth/social', { provider, idToken }).then(readSignIn),
+    signInWithProvider: (provider, idToken, nonce) =>
+      post('/auth/social', { provider, idToken, nonce }).then(readSignIn),
+    signOut: (token) => post('/auth/sign-out', {}, bearer(token)).then(readNothing),
     deleteAccount: () => send({ method: 'DELETE', url: '/account' }).then(readNothing),
     verifyEntitlement: (receipt) => post('/entitlement/verify', { receipt }).then(readEntitlement),
   }

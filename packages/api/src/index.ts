@@ -1,6 +1,6 @@
 import type { LangCode } from '@vocab/core'
 
-export { CODE_LENGTH, cleanCode, cleanEmail } from './signInInput'
+export { CODE_LENGTH, MAX_TYPED_LENGTH, cleanCode, cleanEmail } from './signInInput'
 
 export const PROVIDERS = ['google', 'apple'] as const
 export type Provider = (typeof PROVIDERS)[number]
@@ -19,11 +19,14 @@ export interface VerifiedEntitlement {
   expiresAt: string | null
 }
 
-/** The five endpoints. A call that fails rejects with an ApiError. */
+/** The endpoints. A call that fails rejects with an ApiError. */
 export interface Api {
   requestCode(email: string, lang: LangCode): Promise<void>
   verifyCode(email: string, code: string): Promise<SignIn>
-  signInWithProvider(provider: Provider, idToken: string): Promise<SignIn>
+  /** The provider was given the nonce's SHA-256, so whoever reads the id token cannot use it. */
+  signInWithProvider(provider: Provider, idToken: string, nonce?: string): Promise<SignIn>
+  /** It names the token, because a device that was offline ends one that it no longer uses. */
+  signOut(token: string): Promise<void>
   deleteAccount(): Promise<void>
   verifyEntitlement(receipt: string): Promise<VerifiedEntitlement>
 }
@@ -34,6 +37,7 @@ export const REFUSAL_STATUS = {
   invalid_email: 400,
   invalid_code: 400,
   wrong_code: 401,
+  code_used: 401,
   invalid_id_token: 401,
   unauthorized: 401,
   not_found: 404,
@@ -45,13 +49,18 @@ export const REFUSAL_STATUS = {
   rate_limited: 429,
   server_error: 500,
   mail_unavailable: 503,
+  store_unavailable: 503,
 } as const
 
 export type Refusal = keyof typeof REFUSAL_STATUS
 export type FailureReason = Refusal | 'timeout' | 'unreachable' | 'insecure_url' | 'no_server'
 
 export class ApiError extends Error {
-  constructor(readonly reason: FailureReason) {
+  constructor(
+    readonly reason: FailureReason,
+    /** With `rate_limited`: how long until the limit lifts. */
+    readonly retryAfterSeconds?: number,
+  ) {
     super(reason)
   }
 }

@@ -13,11 +13,13 @@ export function planExpiry(plan: Plan, purchasedAt: Date): Date {
   return expiry
 }
 
-export function verifyReceipt(
+export const isTestReceipt = (receipt: string): boolean => receipt.startsWith('test:')
+
+export function verifyTestReceipt(
   receipt: string,
   { sandbox, now }: { sandbox: boolean; now: number },
 ): VerifiedEntitlement {
-  if (!sandbox || !receipt.startsWith('test:')) throw new ApiError('receipt_unsupported')
+  if (!sandbox || !isTestReceipt(receipt)) throw new ApiError('receipt_unsupported')
   const [, planName, purchasedAt] = /^test:([a-z]+):([0-9]{1,15})$/.exec(receipt) ?? []
   const plan = PLANS.find((known) => known === planName)
   if (!plan || Number(purchasedAt) > now + CLOCK_ALLOWANCE_MS) throw new ApiError('invalid_receipt')

@@ -50,6 +50,13 @@ test('every call goes under the base path, with the token', async () => {
   ])
 })
 
+test('sign-out carries the token that is to end, not the one in use', async () => {
+  await clientWith({ getToken: async () => 'current' }).signOut('old')
+  expect(requests).toMatchObject([
+    { url: '/api/auth/sign-out', headers: { authorization: 'Bearer old' } },
+  ])
+})
+
 test('a code request names its language, and goes out when the token cannot be read', async () => {
   const api = clientWith({ getToken: () => Promise.reject(new Error('locked')) })
   await api.requestCode('ana@example.com', 'ja')

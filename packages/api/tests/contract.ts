@@ -11,13 +11,14 @@ export interface ContractConditions {
 export interface ContractSubject {
   api: Api
   lastCode(email: string): string
-  mintIdToken(provider: Provider, claims: IdTokenClaims): string
+  mintIdToken(provider: Provider, claims: IdTokenClaims, nonce?: string): string
   stop(): Promise<void>
 }
 
 const MINUTE = 60_000
-const ANA = 'ana@example.com'
-const BEN = 'ben@example.com'
+const DAY = 24 * 60 * MINUTE
+const ANA = 'ana@gmail.com'
+const BEN = 'ben@icloud.com'
 
 export const anotherCode = (code: string, step = 1) =>
   String((Number(code) + step) % 1_000_000).padStart(6, '0')
@@ -25,7 +26,7 @@ export const anotherCode = (code: string, step = 1) =>
 export const expectRefusal = (call: Promise<unknown>, reason: string) =>
   expect(call).rejects.toMatchObject({ reason })
 
-/** What every implementation of the five endpoints must do. */
+/** What every implementation of the endpoints must do. */
 export function describeContract(
   name: string,
   start: (conditions: ContractConditions) => Promise<ContractSubject>,
@@ -78,24 +79,55 @@ export function describeContract(
 
       test('case and spaces do not make another address, but an accent does', async () => {
         const { userId } = await signInByCode(ANA)
-        await api.requestCode('  Ana@Example. COM ', 'en')
-        expect((await api.verifyCode('ANA@example.com', subject.lastCode(ANA))).userId).toBe(userId)
-        expect((await signInByCode('aná@example.com')).userId).not.toBe(userId)
+        await api.requestCode('  Ana@Gmail. COM ', 'en')
+        expect((await api.verifyCode('ANA@gmail.com', subject.lastCode(ANA))).userId).toBe(userId)
+        expect((await signInByCode('aná@gmail.com')).userId).not.toBe(userId)
       })
 
-      test.each(['0123456789', '٠١٢٣٤٥٦٧٨٩', '०१२३४५६७८९', '０１２３４５６７８９'])(
-        'a code works with spaces, in the digits %s',
-        async (digits) => {
-          const typed = (await requestCode(ANA)).replace(/\d/g, (digit) => `${digits[+digit]} `)
-          await expect(api.verifyCode(ANA, typed)).resolves.toHaveProperty('token')
-        },
-      )
+      test.each([
+        '0123456789',
+        '٠١٢٣٤٥٦٧٨٩',
+        '०१२३४५६७८९',
+        '０１２３４５６７８９',
+        '০১২৩৪৫৬৭৮৯',
+        '๐๑๒๓๔๕๖๗๘๙',
+      ])('a code works with spaces, in the digits %s', async (digits) => {
+        const typed = (await requestCode(ANA)).replace(/\d/g, (digit) => `${digits[+digit]} `)
+        await expect(api.verifyCode(ANA, typed)).resolves.toHaveProperty('token')
+      })
 
       test('a code works once, and only for its own address', async () => {
         const code = await requestCode(ANA)
         await expectRefusal(api.verifyCode(BEN, code), 'wrong_code')
         await api.verifyCode(ANA, code)
-        await expectRefusal(api.verifyCode(ANA, code), 'wrong_code')
+        await expectRefusal(api.verifyCode(ANA, code), 'code_used')
+      })
+
+      test('a right code whose reply was lost is called used, even on its last try', async () => {
+        const code = await requestCode(ANA)
+        for (const step of [1, 2, 3, 4]) {
+          await expectRefusal(api.verifyCode(ANA, anotherCode(code, step)), 'wrong_code')
+        }
+        const { userId } = await api.verifyCode(ANA, code)
+        await expectRefusal(api.verifyCode(ANA, code), 'code_used')
+        await expectRefusal(api.verifyCode(ANA, anotherCode(code)), 'wrong_code')
+        expect((await signInByCode(ANA)).userId).toBe(userId)
+      })
+
+      test('an address in Persian letters is mailed as typed, and is not its Arabic twin', async () => {
+        const [persian, arabic] = ['علی@example.com', 'علي@example.com']
+        const { userId } = await signInByCode(persian)
+        expect((await signInByCode(arabic)).userId).not.toBe(userId)
+      })
+
+      test('a sixth code is refused with the time left of the hour', async () => {
+        await requestCode(ANA)
+        now += 18 * MINUTE
+        for (let sent = 1; sent < 5; sent += 1) await requestCode(ANA)
+        await expect(api.requestCode(ANA, 'en')).rejects.toMatchObject({
+          reason: 'rate_limited',
+          retryAfterSeconds: 42 * 60,
+        })
       })
 
       test('a code works for ten minutes', async () => {
@@ -161,7 +193,7 @@ export function describeContract(
 
       test('a verified address joins accounts, whichever came first', async () => {
         const ana = await signInByCode(ANA)
-        expect((await signInAt('google', '1', 'Ana@Example.com', true)).userId).toBe(ana.userId)
+        expect((await signInAt('google', '1', 'Ana@Gmail.com', true)).userId).toBe(ana.userId)
         const ben = await signInAt('apple', '2', BEN, 'true')
         expect((await signInByCode(BEN)).userId).toBe(ben.userId)
       })
@@ -173,15 +205,57 @@ export function describeContract(
         expect(new Set([before.userId, ana.userId, after.userId]).size).toBe(3)
       })
 
+      test.each([
+        ['google', 'cy@example.com', undefined, false],
+        ['google', 'cy@example.com', 'other.example', false],
+        ['google', 'cy@mail.example.com', 'example.com', false],
+        ['google', 'cy@icloud.com', undefined, false],
+        ['google', 'cy@example.com', 'Example.com', true],
+        ['google', 'cy@googlemail.com', undefined, true],
+        ['apple', 'cy@example.com', 'example.com', false],
+        ['apple', 'cy@gmail.com', undefined, false],
+        ['apple', 'cy@privaterelay.appleid.com', undefined, true],
+      ] as const)('%s joins %s with hd %s: %s', async (provider, email, hd, joins) => {
+        const signInAs = (sub: string) =>
+          api.signInWithProvider(
+            provider,
+            subject.mintIdToken(provider, { sub, email, email_verified: true, hd }),
+          )
+        const before = await signInAs('1')
+        const { userId } = await signInByCode(email)
+        const after = await signInAs('2')
+        expect([before.userId === userId, after.userId === userId]).toEqual([joins, joins])
+      })
+
+      test('an id token works once, even when its account is deleted', async () => {
+        const idToken = subject.mintIdToken('google', { sub: '1' })
+        token = (await api.signInWithProvider('google', idToken)).token
+        await expectRefusal(api.signInWithProvider('google', idToken), 'invalid_id_token')
+        await api.deleteAccount()
+        await expectRefusal(api.signInWithProvider('google', idToken), 'invalid_id_token')
+      })
+
+      test('an id token needs the nonce that it was asked for with, and no other', async () => {
+        const idToken = subject.mintIdToken('apple', { sub: '1' }, 'mine')
+        for (const nonce of [undefined, '', 'another']) {
+          await expectRefusal(api.signInWithProvider('apple', idToken, nonce), 'invalid_id_token')
+        }
+        await expect(api.signInWithProvider('apple', idToken, 'mine')).resolves.toHaveProperty(
+          'token',
+        )
+        const withNone = subject.mintIdToken('apple', { sub: '1' })
+        await expectRefusal(api.signInWithProvider('apple', withNone, 'mine'), 'invalid_id_token')
+      })
+
       test('a verified address that only looks like another does not join it', async () => {
         const { userId } = await signInByCode(ANA)
-        expect((await signInAt('google', '1', 'ａna@example.com', true)).userId).not.toBe(userId)
+        expect((await signInAt('google', '1', 'ａna@gmail.com', true)).userId).not.toBe(userId)
       })
 
       test('a subject that takes an address with an account moves neither', async () => {
-        const ana = await signInAt('google', '1', ANA, true)
+        const ana = await signInAt('apple', '1', 'ana@icloud.com', true)
         const ben = await signInByCode(BEN)
-        expect((await signInAt('google', '1', BEN, true)).userId).toBe(ana.userId)
+        expect((await signInAt('apple', '1', BEN, true)).userId).toBe(ana.userId)
         expect((await signInByCode(BEN)).userId).toBe(ben.userId)
       })
 
@@ -198,6 +272,37 @@ export function describeContract(
       })
     })
 
+    describe('tokens', () => {
+      test("sign-out ends that token and not another device's, and can be repeated", async () => {
+        const [first, second] = [await signInByCode(ANA), await signInByCode(ANA)]
+        token = second.token
+        await api.signOut(first.token)
+        await api.signOut(first.token)
+        token = first.token
+        await expectRefusal(api.deleteAccount(), 'unauthorized')
+        expect((await signInByCode(ANA)).userId).toBe(first.userId)
+        token = second.token
+        await expect(api.deleteAccount()).resolves.toBeUndefined()
+      })
+
+      test('a token ends after a year in which no request carried it', async () => {
+        const [idle, used] = [await signInByCode(ANA), await signInByCode(BEN)]
+        const carry = (carried: string) => {
+          token = carried
+          return api.verifyEntitlement(testReceipt('monthly', new Date(now)))
+        }
+        now += 364 * DAY
+        await carry(used.token)
+        now += DAY
+        await carry(idle.token)
+        await expectRefusal(api.deleteAccount(), 'unauthorized')
+        now += 363 * DAY
+        token = used.token
+        await expect(api.deleteAccount()).resolves.toBeUndefined()
+        expect((await signInByCode(ANA)).userId).toBe(idle.userId)
+      })
+    })
+
     describe('deletion', () => {
       test('it ends every way into the account, and no other account', async () => {
         const ana = await signInByCode(ANA)
@@ -211,12 +316,14 @@ export function describeContract(
         expect((await signInByCode(BEN)).userId).toBe(ben.userId)
       })
 
-      test("a retry succeeds, and no old token touches the address's next account", async () => {
+      test('a retry succeeds, another device must sign in again, and the next account stays', async () => {
         const oldTokens = [(await signInByCode(ANA)).token, (await signInByCode(ANA)).token]
         token = oldTokens[0]!
         await api.deleteAccount()
         const { userId } = await signInByCode(ANA)
-        for (token of oldTokens) await expect(api.deleteAccount()).resolves.toBeUndefined()
+        await expect(api.deleteAccount()).resolves.toBeUndefined()
+        token = oldTokens[1]!
+        await expectRefusal(api.deleteAccount(), 'unauthorized')
         expect((await signInByCode(ANA)).userId).toBe(userId)
       })
 

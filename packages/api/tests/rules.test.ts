@@ -1,6 +1,6 @@
 import fc from 'fast-check'
 import { PLANS, cleanCode, cleanEmail, testReceipt } from '../src/index'
-import { planExpiry, verifyReceipt } from '../src/receipts'
+import { planExpiry, verifyTestReceipt } from '../src/receipts'
 
 fc.configureGlobal({ seed: 1, numRuns: 500 })
 
@@ -14,6 +14,16 @@ describe('cleanEmail', () => {
     ['o’neil@example.ie', "o'neil@example.ie"],
     ['Иван@почта.рф', 'иван@почта.рф'],
   ])('%j is %s', (typed, email) => expect(cleanEmail(typed)).toBe(email))
+
+  test.each([
+    'علی@example.com',
+    'کیان@مثال.ایران',
+    'علی۷@example.com',
+    'علی\u200cرضا@example.com',
+    'مُحَمَّد@example.com',
+    'राम१@डाटामेल.भारत',
+    'µ@example.com',
+  ])('%j is kept as typed', (typed) => expect(cleanEmail(typed)).toBe(typed))
 
   test.each([
     'ana@example',
@@ -55,15 +65,25 @@ describe('cleanCode', () => {
   test('six digits survive any mix of scripts and separators', () => {
     const typedDigit = fc.record({
       value: fc.nat(9),
-      zero: fc.constantFrom(0x30, 0x660, 0x6f0, 0x966, 0xff10),
+      zero: fc.constantFrom(0x30, 0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0x1040, 0xff10, 0x1d7d8),
       gap: fc.constantFrom('', ' ', '-', '\u00a0', '\u3000', '\u200f', '\n'),
     })
     fc.assert(
       fc.property(fc.array(typedDigit, { minLength: 6, maxLength: 6 }), (digits) => {
-        const typed = digits.map(({ value, zero, gap }) => String.fromCharCode(zero + value) + gap)
+        const typed = digits.map(({ value, zero, gap }) => String.fromCodePoint(zero + value) + gap)
         expect(cleanCode(typed.join(''))).toBe(digits.map(({ value }) => value).join(''))
       }),
     )
+  })
+
+  test('every numbering system that Intl knows is read', () => {
+    const typedCodes = Intl.supportedValuesOf('numberingSystem')
+      .map((numberingSystem) =>
+        (904_817).toLocaleString('en', { numberingSystem, useGrouping: false }),
+      )
+      .filter((typed) => /^\p{Nd}+$/u.test(typed))
+    expect(typedCodes.length).toBeGreaterThan(50)
+    expect(new Set(typedCodes.map(cleanCode))).toEqual(new Set(['904817']))
   })
 
   test.each(['', '12345', '1234567', '12345a', '1e1000', '123.456'])('%j is not a code', (typed) =>
@@ -99,7 +119,7 @@ describe('plans', () => {
     fc.assert(
       fc.property(plans, dates, (plan, start) => {
         const verify = (sandbox: boolean) =>
-          verifyReceipt(testReceipt(plan, start), { sandbox, now: start.getTime() })
+          verifyTestReceipt(testReceipt(plan, start), { sandbox, now: start.getTime() })
         expect(verify(true)).toMatchObject({ premium: true, plan })
         expect(() => verify(false)).toThrow('receipt_unsupported')
       }),

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto'
 import { ApiError, type Provider, type SignIn } from '@vocab/api'
-import { verifiedEmailOf, type IdTokenClaims } from '@vocab/api/signInRules'
+import { vouchedEmailOf } from '@vocab/api/signInRules'
 import { inTransaction } from '../database/inTransaction'
 import type { Database } from '../database/tables'
 import type { AccountStore } from './accountStore'
-import { createToken, hashIdentity, hashToken, wasTokenIssued } from './credentials'
+import { hashIdentity } from './credentials'
+import type { VerifiedIdToken } from './idTokens'
+import { issueToken } from './tokens'
 
 /**
  * Signs in to the account of the first identity that has one, or else to a new account. The
@@ -12,7 +14,7 @@ import { createToken, hashIdentity, hashToken, wasTokenIssued } from './credenti
  */
 export async function signInWithIdentities(
   transaction: Database,
-  { secret, now }: AccountStore,
+  { now }: AccountStore,
   identityHashes: string[],
 ): Promise<SignIn> {
   const known = await transaction
@@ -31,49 +33,32 @@ export async function signInWithIdentities(
       .values({ identity_hash: hash, account_id: userId })
       .execute()
   }
-  const token = createToken(secret)
-  await transaction
-    .insertInto('tokens')
-    .values({ token_hash: hashToken(token), account_id: userId })
-    .execute()
-  return { userId, token }
+  return { userId, token: await issueToken(transaction, userId, now()) }
 }
 
-export function signInWithClaims(
+/** An id token works once. */
+export function signInWithIdToken(
   store: AccountStore,
   provider: Provider,
-  claims: IdTokenClaims,
+  { claims, hash, acceptedUntil }: VerifiedIdToken,
 ): Promise<SignIn> {
-  const email = verifiedEmailOf(claims)
+  const email = vouchedEmailOf(provider, claims)
   const identityHashes = [
     hashIdentity(provider, claims.sub),
     ...(email ? [hashIdentity('email', email)] : []),
   ]
-  return inTransaction(store.database, (transaction) =>
-    signInWithIdentities(transaction, store, identityHashes),
-  )
-}
-
-export function deleteAccount({ database, secret }: AccountStore, token: string): Promise<void> {
-  return inTransaction(database, async (transaction) => {
-    const identities = await transaction
-      .selectFrom('tokens')
-      .innerJoin('identities', 'identities.account_id', 'tokens.account_id')
-      .selectAll('identities')
-      .where('token_hash', '=', hashToken(token))
+  return inTransaction(store.database, async (transaction) => {
+    const earlierUse = await transaction
+      .selectFrom('used_id_tokens')
+      .select('token_hash')
+      .where('token_hash', '=', hash)
+      .executeTakeFirst()
+    if (earlierUse) throw new ApiError('invalid_id_token')
+    // A plain insert, so that the loser of a race starts again and finds the winner's row.
+    await transaction
+      .insertInto('used_id_tokens')
+      .values({ token_hash: hash, expires_at: acceptedUntil })
       .execute()
-    const accountId = identities[0]?.account_id
-    if (!accountId) {
-      // Only deletion ends a token, so a genuine one with no row is a retry. Its signature proves
-      // that, and nothing of the person has to be kept.
-      if (wasTokenIssued(secret, token)) return
-      throw new ApiError('unauthorized')
-    }
-    const identityHashes = identities.map((identity) => identity.identity_hash)
-    for (const table of ['codes', 'code_requests'] as const) {
-      await transaction.deleteFrom(table).where('identity_hash', 'in', identityHashes).execute()
-    }
-    // Identities and tokens follow by cascade.
-    await transaction.deleteFrom('accounts').where('id', '=', accountId).execute()
+    return signInWithIdentities(transaction, store, identityHashes)
   })
 }

@@ -1,5 +1,5 @@
 import { ApiError } from '@vocab/api'
-import { LIMIT_WINDOW_MS } from '@vocab/api/signInRules'
+import { LIMIT_WINDOW_MS, secondsUntil } from '@vocab/api/signInRules'
 import { inTransaction } from '../database/inTransaction'
 import type { AccountStore } from './accountStore'
 
@@ -14,7 +14,9 @@ export function countCodeRequest(
       .select('expires_at')
       .where('identity_hash', '=', identityHash)
       .executeTakeFirst()
-    if (!current || current.expires_at <= now()) {
+    const isNewWindow = !current || current.expires_at <= now()
+    const windowEnd = isNewWindow ? now() + LIMIT_WINDOW_MS : current.expires_at
+    if (isNewWindow) {
       await transaction
         .deleteFrom('code_requests')
         .where('identity_hash', '=', identityHash)
@@ -23,7 +25,7 @@ export function countCodeRequest(
       // A plain insert, so that the loser of a race starts again and counts on the winner's row.
       await transaction
         .insertInto('code_requests')
-        .values({ identity_hash: identityHash, requests: 0, expires_at: now() + LIMIT_WINDOW_MS })
+        .values({ identity_hash: identityHash, requests: 0, expires_at: windowEnd })
         .execute()
     }
     const { numUpdatedRows } = await transaction
@@ -32,7 +34,7 @@ export function countCodeRequest(
       .where('identity_hash', '=', identityHash)
       .where('requests', '<', limit)
       .executeTakeFirstOrThrow()
-    if (!numUpdatedRows) throw new ApiError('rate_limited')
+    if (!numUpdatedRows) throw new ApiError('rate_limited', secondsUntil(windowEnd, now()))
   })
 }
 

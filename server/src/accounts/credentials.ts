@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes, randomInt, timingSafeEqual } from 'node:crypto'
+import { createHash, createHmac, randomBytes, randomInt } from 'node:crypto'
 import { CODE_LENGTH, type Provider } from '@vocab/api'
 
 const sha256 = (text: string): string => createHash('sha256').update(text).digest('hex')
@@ -15,16 +15,7 @@ export const createCode = (): string =>
 export const hashCode = (secret: string, identityHash: string, code: string): string =>
   hmac(secret, `code:${identityHash}:${code}`)
 
-const signToken = (secret: string, randomPart: string): string =>
-  `${randomPart}.${hmac(secret, `token:${randomPart}`)}`
-
-export const createToken = (secret: string): string =>
-  signToken(secret, randomBytes(32).toString('base64url'))
+export const createToken = (): string => randomBytes(32).toString('base64url')
 
 export const hashToken = sha256
-
-/** Whether this server ever issued the token. It says nothing of whether the token still works. */
-export function wasTokenIssued(secret: string, token: string): boolean {
-  const expected = signToken(secret, token.split('.')[0] ?? '')
-  return timingSafeEqual(Buffer.from(sha256(expected)), Buffer.from(sha256(token)))
-}
+export const hashNonce = sha256

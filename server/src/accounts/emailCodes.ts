@@ -56,12 +56,19 @@ export async function signInWithCode(
     if (!numUpdatedRows) return 'wrong_code'
     const open = await transaction
       .selectFrom('codes')
-      .select(['code_hash', 'tries'])
+      .select(['code_hash', 'tries', 'used_at'])
       .where('identity_hash', '=', identityHash)
       .executeTakeFirstOrThrow()
+    const isRight = open.code_hash === hashCode(store.secret, identityHash, code)
+    // A used code is kept, so that a learner whose reply was lost is not told that it is wrong.
+    if (open.used_at !== null) return isRight ? 'code_used' : 'wrong_code'
     if (open.tries > TRIES_PER_CODE) return 'too_many_tries'
-    if (open.code_hash !== hashCode(store.secret, identityHash, code)) return 'wrong_code'
-    await transaction.deleteFrom('codes').where('identity_hash', '=', identityHash).execute()
+    if (!isRight) return 'wrong_code'
+    await transaction
+      .updateTable('codes')
+      .set({ used_at: store.now() })
+      .where('identity_hash', '=', identityHash)
+      .execute()
     return signInWithIdentities(transaction, store, [identityHash])
   })
   if (typeof outcome === 'string') throw new ApiError(outcome)

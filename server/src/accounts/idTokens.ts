@@ -4,8 +4,20 @@ import { createRemoteJWKSet, errors, jwtVerify, type JWTVerifyGetKey } from 'jos
 import type { Logger } from 'winston'
 import { describeError } from '../logger'
 import { DEFAULT_ISSUERS, type Settings } from '../settings'
+import { hashNonce, hashToken } from './credentials'
 
-export type VerifyIdToken = (provider: Provider, idToken: string) => Promise<IdTokenClaims>
+export interface VerifiedIdToken {
+  claims: IdTokenClaims
+  /** Of the signed part alone, since one signature can be written in several ways. */
+  hash: string
+  acceptedUntil: number
+}
+
+export type VerifyIdToken = (
+  provider: Provider,
+  idToken: string,
+  nonce?: string,
+) => Promise<VerifiedIdToken>
 
 const DISCOVERY_TIMEOUT_MS = 5000
 const CLOCK_TOLERANCE_SECONDS = 30
@@ -25,6 +37,7 @@ async function discoverKeys(issuer: string): Promise<JWTVerifyGetKey> {
 export function createIdTokenVerifier(
   providers: Settings['providers'],
   logger: Logger,
+  now: () => number,
 ): VerifyIdToken {
   const keysByIssuer = new Map<string, JWTVerifyGetKey>()
 
@@ -47,7 +60,7 @@ export function createIdTokenVerifier(
       }
     }
 
-  return async (provider, idToken) => {
+  return async (provider, idToken, nonce) => {
     const configured = providers[provider]
     if (!configured) throw new ApiError('provider_unavailable')
     const { payload } = await jwtVerify(idToken, keysOf(configured.issuer), {
@@ -55,12 +68,20 @@ export function createIdTokenVerifier(
       issuer: spellingsOf(configured.issuer),
       audience: configured.clientIds,
       requiredClaims: ['exp'],
+      currentDate: new Date(now()),
       clockTolerance: CLOCK_TOLERANCE_SECONDS,
     }).catch((error: unknown) => {
       throw error instanceof errors.JOSEError ? new ApiError('invalid_id_token') : error
     })
-    const { sub, email, email_verified } = payload
+    const { sub, email, email_verified, hd, exp = 0 } = payload
     if (typeof sub !== 'string' || !sub) throw new ApiError('invalid_id_token')
-    return { sub, email, email_verified }
+    // Compared also when the request has none, or leaving it out would skip the check.
+    const expectedNonce = nonce === undefined ? undefined : hashNonce(nonce)
+    if (payload.nonce !== expectedNonce) throw new ApiError('invalid_id_token')
+    return {
+      claims: { sub, email, email_verified, hd },
+      hash: hashToken(idToken.slice(0, idToken.lastIndexOf('.'))),
+      acceptedUntil: Math.ceil(exp + CLOCK_TOLERANCE_SECONDS) * 1000,
+    }
   }
 }

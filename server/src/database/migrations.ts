@@ -1,3 +1,4 @@
+import { TOKEN_IDLE_LIFETIME_MS } from '@vocab/api/signInRules'
 import { Migrator, type Kysely, type Migration } from 'kysely'
 import type { Database } from './tables'
 
@@ -41,9 +42,37 @@ async function createAccountTables(database: Kysely<unknown>): Promise<void> {
     .execute()
 }
 
+// MySQL has no IF NOT EXISTS for a column or an index.
+function ignoreWhatIsThere(error: unknown): void {
+  if (!['ER_DUP_FIELDNAME', 'ER_DUP_KEYNAME'].includes(Object(error).code)) throw error
+}
+
+async function addExpiringTokens({ schema }: Kysely<unknown>): Promise<void> {
+  const statements = [
+    // The tokens that exist have no date, so their year starts now.
+    schema
+      .alterTable('tokens')
+      .addColumn('expires_at', 'bigint', (column) =>
+        column.notNull().defaultTo(Date.now() + TOKEN_IDLE_LIFETIME_MS),
+      ),
+    schema.createIndex('tokens_by_expiry').on('tokens').column('expires_at'),
+    schema.alterTable('codes').addColumn('used_at', 'bigint'),
+    ...['used_id_tokens', 'deleting_tokens', 'replaced_purchases'].map((name) =>
+      schema
+        .createTable(name)
+        .ifNotExists()
+        .addColumn('token_hash', 'char(64)', (column) => column.notNull().primaryKey())
+        .addColumn('expires_at', 'bigint', (column) => column.notNull())
+        .addUniqueConstraint(`${name}_by_expiry`, ['expires_at', 'token_hash']),
+    ),
+  ]
+  for (const statement of statements) await statement.execute().catch(ignoreWhatIsThere)
+}
+
 /** They run in the order of their names. A released one is never edited. */
 const MIGRATIONS: Record<string, Migration> = {
   '001_accounts': { up: createAccountTables },
+  '002_expiring_tokens': { up: addExpiringTokens },
 }
 
 export async function migrate(database: Database): Promise<void> {

@@ -1,7 +1,7 @@
-import { Kysely, MysqlDialect } from 'kysely'
-import { createPool } from 'mysql2'
-import type { DatabaseLocation } from '../settings'
+import { Kysely } from 'kysely'
+import type { DatabaseLocation } from '../settings/databaseSettings'
 import { migrate } from './migrations'
+import { createMysqlDialect, explainConnectionError } from './mysqlDialect'
 import { createSqliteDialect } from './sqliteDialect'
 import type { Database, Tables } from './tables'
 
@@ -9,8 +9,11 @@ export async function openDatabase(location: DatabaseLocation): Promise<Database
   const dialect =
     location.kind === 'sqlite'
       ? await createSqliteDialect(location.path)
-      : new MysqlDialect({ pool: createPool(location.url) })
+      : createMysqlDialect(location)
   const database = new Kysely<Tables>({ dialect })
-  await migrate(database)
+  await migrate(database).catch(async (error: unknown) => {
+    await database.destroy()
+    throw explainConnectionError(error)
+  })
   return database
 }

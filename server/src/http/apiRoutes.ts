@@ -1,26 +1,19 @@
-import { ApiError, PROVIDERS, cleanCode, cleanEmail } from '@vocab/api'
-import { verifyReceipt } from '@vocab/api/receipts'
-import { LIMIT_WINDOW_MS } from '@vocab/api/signInRules'
+import { PROVIDERS, cleanCode, cleanEmail } from '@vocab/api'
+import { isTestReceipt } from '@vocab/api/receipts'
 import { LANGUAGES, isLangCode, type LangCode } from '@vocab/core'
 import { Router, type Request, type RequestHandler } from 'express'
-import { rateLimit } from 'express-rate-limit'
 import type { Logger } from 'winston'
-import { deleteAccount, signInWithClaims } from '../accounts/accounts'
+import { signInWithIdToken } from '../accounts/accounts'
 import type { AccountStore } from '../accounts/accountStore'
+import { deleteAccount } from '../accounts/deleteAccount'
 import { issueCode, signInWithCode } from '../accounts/emailCodes'
 import { createIdTokenVerifier } from '../accounts/idTokens'
+import { endToken, renewToken } from '../accounts/tokens'
 import { createCodeSender } from '../mail/codeSender'
+import { createReceiptVerifier } from '../receipts/receiptVerifier'
 import type { Settings } from '../settings'
+import { limitPerClient } from './clientLimits'
 import { cleanedField, jsonBody, textField } from './requestBody'
-
-const limitPerClient = (limit: number): RequestHandler =>
-  rateLimit({
-    windowMs: LIMIT_WINDOW_MS,
-    limit,
-    standardHeaders: true,
-    legacyHeaders: false,
-    handler: (_request, _response, next) => next(new ApiError('rate_limited')),
-  })
 
 function languageOf(request: Request): LangCode {
   // English is offered first, so that it answers a request that accepts anything.
@@ -31,14 +24,23 @@ function languageOf(request: Request): LangCode {
 const bearerTokenOf = (request: Request): string =>
   /^Bearer (\S+)$/i.exec(request.get('Authorization') ?? '')?.[1] ?? ''
 
-/** Only deletion reads the token, so a stale one blocks neither signing in nor buying. */
+/** Only deletion needs the token, so a stale one blocks neither signing in nor buying. */
 export function apiRoutes(settings: Settings, store: AccountStore, logger: Logger): Router {
-  const { codesPerAddress, codesPerClient, signInsPerClient } = settings.hourlyLimits
+  const { codesPerAddress, codesPerClient, signInsPerClient, receiptsPerClient } =
+    settings.hourlyLimits
   const sendCode = createCodeSender(settings, logger)
-  const verifyIdToken = createIdTokenVerifier(settings.providers, logger)
+  const verifyIdToken = createIdTokenVerifier(settings.providers, logger, store.now)
+  const verifyReceipt = createReceiptVerifier(settings, store, logger)
   const limitSignIns = limitPerClient(signInsPerClient)
   const emailField = cleanedField('email', cleanEmail, 'invalid_email')
   const routes = Router()
+
+  const renewCarriedToken: RequestHandler = async (request, _response, next) => {
+    const token = bearerTokenOf(request)
+    if (token) await renewToken(store, token)
+    next()
+  }
+  routes.use(['/auth', '/entitlement'], renewCarriedToken)
 
   routes.post(
     '/auth/code/request',
@@ -67,23 +69,36 @@ export function apiRoutes(settings: Settings, store: AccountStore, logger: Logge
   routes.post(
     '/auth/social',
     limitSignIns,
-    ...jsonBody(textField('provider').isIn(PROVIDERS), textField('idToken')),
+    ...jsonBody(
+      textField('provider').isIn(PROVIDERS),
+      textField('idToken'),
+      textField('nonce').optional(),
+    ),
     async ({ body }, response) => {
-      const claims = await verifyIdToken(body.provider, body.idToken)
-      response.json(await signInWithClaims(store, body.provider, claims))
+      const idToken = await verifyIdToken(body.provider, body.idToken, body.nonce)
+      response.json(await signInWithIdToken(store, body.provider, idToken))
     },
   )
+
+  routes.post('/auth/sign-out', async (request, response) => {
+    await endToken(store, bearerTokenOf(request))
+    response.status(204).end()
+  })
 
   routes.delete('/account', async (request, response) => {
     await deleteAccount(store, bearerTokenOf(request))
     response.status(204).end()
   })
 
-  routes.post('/entitlement/verify', ...jsonBody(textField('receipt')), ({ body }, response) => {
-    response.json(
-      verifyReceipt(body.receipt, { sandbox: settings.billingSandbox, now: store.now() }),
-    )
-  })
+  routes.post(
+    '/entitlement/verify',
+    ...jsonBody(textField('receipt')),
+    // A store's receipt spends the quota that the store gives the whole app.
+    limitPerClient(receiptsPerClient, ({ body }) => isTestReceipt(body.receipt)),
+    async ({ body }, response) => {
+      response.json(await verifyReceipt(body.receipt))
+    },
+  )
 
   routes.get('/health', async (_request, response) => {
     await store.database.selectFrom('accounts').select('id').limit(1).execute()

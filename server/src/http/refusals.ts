@@ -20,5 +20,7 @@ export const answerWithRefusal =
     // A static file's headers are set before it is known to be there.
     response.removeHeader('Content-Encoding')
     response.set('Cache-Control', 'no-store').type('json')
-    response.status(REFUSAL_STATUS[reason]).json({ reason })
+    const retryAfterSeconds = error instanceof ApiError ? error.retryAfterSeconds : undefined
+    if (retryAfterSeconds) response.set('Retry-After', String(retryAfterSeconds))
+    response.status(REFUSAL_STATUS[reason]).json({ reason, retryAfterSeconds })
   }

@@ -18,7 +18,10 @@ const SMTP_TIMEOUTS = {
 
 export function createCodeSender({ smtp, isDevelopment }: Settings, logger: Logger): SendCode {
   if (smtp) {
-    const transport = createTransport({ ...SMTP_TIMEOUTS, url: smtp.url })
+    // Otherwise a relay that offers no STARTTLS, or anyone who hides the offer, gets the password.
+    const { username, password } = new URL(smtp.url)
+    const requireTLS = Boolean(username || password)
+    const transport = createTransport({ ...SMTP_TIMEOUTS, requireTLS, url: smtp.url })
     return async (email, code, lang) => {
       await transport
         .sendMail({

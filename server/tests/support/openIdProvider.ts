@@ -1,8 +1,9 @@
-import { createHash, generateKeyPairSync, randomUUID, sign } from 'node:crypto'
+import { createHash, generateKeyPairSync, randomUUID } from 'node:crypto'
 import { once } from 'node:events'
 import type { AddressInfo } from 'node:net'
 import cors from 'cors'
 import express from 'express'
+import { signJwt } from './signedJwt'
 
 export type Claims = Record<string, unknown>
 
@@ -10,8 +11,8 @@ export interface OpenIdProvider {
   /** For GOOGLE_ISSUER or APPLE_ISSUER. */
   issuer: string
   clientId: string
-  /** The person whom `/authorize` signs in. Null makes it answer `access_denied`. */
-  user: Claims | null
+  /** The person whom `/authorize` signs in. A string is the error that it answers instead. */
+  user: Claims | string
   /** While true, every endpoint answers 503. */
   isDown: boolean
   /** A valid token for `user`, with these claims on top. An undefined claim is left out. */
@@ -22,12 +23,10 @@ export interface OpenIdProvider {
 const KEY_ID = 'test-key'
 const TOKEN_LIFETIME_SECONDS = 3600
 
-const encode = (value: object): string => Buffer.from(JSON.stringify(value)).toString('base64url')
-
-/** It signs with node:crypto, so the server's JWT library is checked against other code. */
 export async function startOpenIdProvider({
   clientId = 'test-client',
   port = 0,
+  now = Date.now,
 } = {}): Promise<OpenIdProvider> {
   const { publicKey, privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 })
   const grants = new Map<string, { request: URLSearchParams; idToken: string }>()
@@ -42,11 +41,10 @@ export async function startOpenIdProvider({
     user: { sub: 'test-user', email: 'learner@example.com', email_verified: true },
     isDown: false,
     mintIdToken(claims = {}) {
-      const iat = Math.floor(Date.now() / 1000)
+      const iat = Math.floor(now() / 1000)
       const standard = { iss: issuer, aud: clientId, iat, exp: iat + TOKEN_LIFETIME_SECONDS }
-      const payload = encode({ ...standard, ...provider.user, ...claims })
-      const content = `${encode({ alg: 'RS256', kid: KEY_ID, typ: 'JWT' })}.${payload}`
-      return `${content}.${sign('sha256', Buffer.from(content), privateKey).toString('base64url')}`
+      const payload = { ...standard, jti: randomUUID(), ...Object(provider.user), ...claims }
+      return signJwt({ alg: 'RS256', kid: KEY_ID, typ: 'JWT' }, payload, privateKey)
     },
     async stop() {
       server.close().closeAllConnections()
@@ -80,7 +78,7 @@ export async function startOpenIdProvider({
     const request = new URL(url, issuer).searchParams
     const wanted = request.get('response_type')?.split(' ') ?? []
     const reply = new URLSearchParams({ state: request.get('state') ?? '' })
-    if (provider.user) {
+    if (typeof provider.user !== 'string') {
       const nonce = request.get('nonce') ?? undefined
       const idToken = provider.mintIdToken({ aud: request.get('client_id'), nonce })
       if (wanted.includes('id_token')) reply.set('id_token', idToken)
@@ -90,7 +88,7 @@ export async function startOpenIdProvider({
         reply.set('code', code)
       }
     } else {
-      reply.set('error', 'access_denied')
+      reply.set('error', provider.user)
     }
     const target = new URL(request.get('redirect_uri') ?? '')
     if (wanted.includes('id_token')) target.hash = reply.toString()

@@ -16,6 +16,7 @@ export interface SmtpServer {
   /** For SMTP_URL. */
   url: string
   readonly mails: readonly ReceivedMail[]
+  readonly logins: { password?: string; isEncrypted: boolean }[]
   /** While true, every recipient is refused in words that quote the address, as relays do. */
   isRefusing: boolean
   /** A mail is here before the server answers the request for it. Throws when there is none. */
@@ -24,10 +25,26 @@ export interface SmtpServer {
   stop(): Promise<void>
 }
 
-export async function startSmtpServer(): Promise<SmtpServer> {
+export interface SmtpOptions {
+  /** When it is set, mail is taken only after a login with it. */
+  password?: string
+  /** With none, STARTTLS is not offered. `secure` is TLS from the first byte. */
+  tls?: { cert: string; key: string; secure: boolean }
+}
+
+export async function startSmtpServer({ password, tls }: SmtpOptions = {}): Promise<SmtpServer> {
+  const logins: SmtpServer['logins'] = []
   const mails: ReceivedMail[] = []
   const server = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
+    ...tls,
+    disabledCommands: [...(password ? [] : ['AUTH']), ...(tls ? [] : ['STARTTLS'])],
+    allowInsecureAuth: true,
+    onAuth(login, { secure }, reply) {
+      logins.push({ password: login.password, isEncrypted: secure })
+      reply(login.password === password ? null : new Error('Wrong password'), {
+        user: login.username,
+      })
+    },
     disableReverseLookup: true,
     closeTimeout: 100,
     onRcptTo: ({ address }, _session, reply) =>
@@ -55,6 +72,7 @@ export async function startSmtpServer(): Promise<SmtpServer> {
   const smtp: SmtpServer = {
     url: `smtp://127.0.0.1:${(server.server.address() as AddressInfo).port}`,
     mails,
+    logins,
     isRefusing: false,
     lastMail(address) {
       const mail = mails.filter(({ to }) => to === address.trim().toLowerCase()).pop()

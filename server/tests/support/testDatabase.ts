@@ -15,10 +15,10 @@ export interface TestDatabase {
   remove(): Promise<void>
 }
 
-/** An empty database: on the MariaDB of `npm run test:mariadb` under that command, else SQLite. */
+/** An empty database: on the server of `npm run test:mariadb` or `test:mysql`, else SQLite. */
 export async function createTestDatabase(): Promise<TestDatabase> {
-  const mariadbUrl = process.env.TEST_MARIADB_URL
-  const { url, remove } = await (mariadbUrl ? createOnMariadb(mariadbUrl) : createOnSqlite())
+  const mysqlUrl = process.env.TEST_MYSQL_URL
+  const { url, remove } = await (mysqlUrl ? createOnMysql(mysqlUrl) : createOnSqlite())
   const env = { DATABASE_URL: url, SERVER_SECRET: randomBytes(32).toString('hex') }
   return {
     env,
@@ -38,9 +38,9 @@ async function createOnSqlite() {
   }
 }
 
-async function createOnMariadb(serverUrl: string) {
+async function createOnMysql(serverUrl: string) {
   const name = `vocab_${randomBytes(8).toString('hex')}`
-  const connection = await createConnection(serverUrl)
+  const connection = await createConnection({ uri: serverUrl, allowPublicKeyRetrieval: true })
   await connection.query(`create database ${name}`)
   return {
     url: `${serverUrl}/${name}`,
