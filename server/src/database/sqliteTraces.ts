@@ -10,7 +10,7 @@ export async function truncateWriteAheadLog(database: Database): Promise<void> {
 }
 
 /**
- * Moving rows between pages leaves a stray copy of about one in a hundred, which deleting the row
+ * Moving rows between pages leaves a stray copy of a few, which deleting the row
  * does not reach. Only writing the whole file anew does, and requests wait meanwhile.
  */
 export async function rebuildFile(database: Database): Promise<void> {

@@ -16,7 +16,7 @@ export interface SmtpServer {
   /** For SMTP_URL. */
   url: string
   readonly mails: readonly ReceivedMail[]
-  readonly logins: { password?: string; isEncrypted: boolean }[]
+  readonly logins: { password?: string | null; isEncrypted: boolean }[]
   /** While true, every recipient is refused in words that quote the address, as relays do. */
   isRefusing: boolean
   /** A mail is here before the server answers the request for it. Throws when there is none. */
