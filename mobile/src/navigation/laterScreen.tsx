@@ -14,7 +14,7 @@ export async function catchUpInBackground(stores: Stores): Promise<void> {
   const [later] = await Promise.all([laterChunk.load(), stores.words.ensureLoaded()])
   await Promise.all([
     later?.findVoice(stores),
-    later?.signOutIfTokenIsGone(stores),
+    later?.completeSignOuts(stores),
     later?.recheckQuietly(stores),
   ])
 }

@@ -6,8 +6,15 @@ import { tokenVault } from './tokenVault'
 export const backend = (): Api =>
   createApiClient({ baseUrl: apiUrl() ?? '', getToken: tokenVault.read, allowPlainHttp: __DEV__ })
 
-export type Failure = FailureReason | 'device'
+export interface Failure {
+  reason: FailureReason | 'device' | 'popup_blocked'
+  retryAfterSeconds?: number
+}
 
-/** Anything but the server's refusal went wrong on the device, as a failed write does. */
-export const failureOf = (error: unknown): Failure =>
-  error instanceof ApiError ? error.reason : 'device'
+export class PopupBlockedError extends Error {}
+
+/** Anything but these went wrong on the device, as a failed write does. */
+export function failureOf(error: unknown): Failure {
+  if (error instanceof ApiError) return error
+  return { reason: error instanceof PopupBlockedError ? 'popup_blocked' : 'device' }
+}

@@ -1,10 +1,12 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
-
-const KEY = 'vocab-token'
+import type { Vault } from './tokenVault'
 
 /** A browser has no keychain. */
-export const tokenVault = {
-  read: (): Promise<string | null> => AsyncStorage.getItem(KEY),
-  write: (token: string): Promise<void> => AsyncStorage.setItem(KEY, token),
-  remove: (): Promise<void> => AsyncStorage.removeItem(KEY),
-}
+const vaultAt = (key: string): Vault => ({
+  read: () => AsyncStorage.getItem(key),
+  write: (secret) => AsyncStorage.setItem(key, secret),
+  remove: () => AsyncStorage.removeItem(key),
+})
+
+export const tokenVault = vaultAt('vocab-token')
+export const retiredTokensVault = vaultAt('vocab-retired-tokens')

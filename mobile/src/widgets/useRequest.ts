@@ -1,29 +1,41 @@
-import { useState } from 'react'
+import { useEffect, useRef, useState } from 'react'
 import { failureOf, type Failure } from '@/stores/account/accountActions'
 
-interface Request {
-  busy: boolean
-  failure: Failure | null
-  run: (work: () => Promise<unknown>) => Promise<void>
-  /** Runs the failed work again. */
-  retry: () => Promise<void>
-  clear: () => void
+export interface Request<Action> {
+  /** The action under way, and the last one if it failed. A retry starts from the present input. */
+  running: Action | null
+  failed: { action: Action; failure: Failure } | null
+  /** The signal tells the work that the learner has left, and no longer wants its result. */
+  run(action: Action, work: (abandoned: AbortSignal) => Promise<unknown>): Promise<void>
+  abandon(): void
+  clearFailure(): void
 }
 
-/** One call to the server at a time, with the reason if it failed. */
-export function useRequest(): Request {
-  const [busy, setBusy] = useState(false)
-  const [failed, setFailed] = useState<{ failure: Failure; work: () => Promise<unknown> }>()
-  const clear = (): void => setFailed(undefined)
+/** One call at a time, with the reason if it failed. */
+export function useRequest<Action extends string>(): Request<Action> {
+  const [running, setRunning] = useState<Action | null>(null)
+  const [failed, setFailed] = useState<Request<Action>['failed']>(null)
+  // Not state, which two presses within one frame would both find idle.
+  const underWay = useRef<AbortController | null>(null)
+  useEffect(() => () => underWay.current?.abort(), [])
 
-  async function run(work: () => Promise<unknown>): Promise<void> {
-    if (busy) return
-    clear()
-    setBusy(true)
-    await work().catch((error: unknown) => setFailed({ failure: failureOf(error), work }))
-    setBusy(false)
+  return {
+    running,
+    failed,
+    async run(action, work) {
+      if (underWay.current) return
+      underWay.current = new AbortController()
+      setFailed(null)
+      setRunning(action)
+      try {
+        await work(underWay.current.signal)
+      } catch (error) {
+        setFailed({ action, failure: failureOf(error) })
+      }
+      underWay.current = null
+      setRunning(null)
+    },
+    abandon: () => underWay.current?.abort(),
+    clearFailure: () => setFailed(null),
   }
-
-  const retry = async (): Promise<void> => failed && run(failed.work)
-  return { busy, failure: failed?.failure ?? null, run, retry, clear }
 }

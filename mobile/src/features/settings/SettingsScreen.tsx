@@ -1,20 +1,17 @@
 import type { ReactElement } from 'react'
-import { Card, Section } from '@/components/Card'
+import { Section } from '@/components/Card'
 import { Label } from '@/components/Label'
 import { Page } from '@/components/Page'
-import { Row } from '@/components/Row'
 import { useTranslator } from '@/i18n'
-import { usePremium } from '@/stores/account/premium'
 import type { Profile } from '@/stores/tables'
 import { useProfile } from '@/stores/useStores'
-import { openPaywall } from '@/widgets/leave'
 import { AccountCard } from './AccountCard'
 import { BackupCard } from './BackupCard'
 import { LearningCard, WritingCard } from './PreferenceCards'
+import { PremiumCard } from './PremiumCard'
 
 function Settings({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslator()
-  const premium = usePremium()
   return (
     <Page inTabs testID="settings">
       <Label kind="title" role="heading" aria-level={1}>
@@ -26,16 +23,7 @@ function Settings({ profile }: { profile: Profile }): ReactElement {
       <Section title={t('settings.writing')}>
         <WritingCard lang={profile.targetLang} />
       </Section>
-      <Card>
-        <Row
-          icon="crown"
-          tone="amber"
-          title={t('common.premium')}
-          detail={t(premium ? 'paywall.active' : 'paywall.subtitle')}
-          testID="open-paywall"
-          onPress={openPaywall}
-        />
-      </Card>
+      <PremiumCard />
       <Section title={t('backup.title')} hint={t('settings.onDevice')}>
         <BackupCard />
       </Section>

@@ -1,12 +1,11 @@
 import { buildSettings } from '../appSettings'
+import type { Clock } from '../clock'
 import type { Billing } from './billing'
-import { createTestBilling, type TestOutcome } from './testBilling'
+import { createTestBilling } from './testBilling'
 
-export type { Billing, BillingResult } from './billing'
-export { TEST_OUTCOMES, type TestOutcome } from './testBilling'
-
-export const isTestBilling = (): boolean => buildSettings().billing === 'test'
+export type { Billing, BillingResult, Prices } from './billing'
+export { isTestBilling, TEST_OUTCOMES, type TestBilling } from './testBilling'
 
 /** This build's store, or null if it has none. An adapter for a real store plugs in here. */
-export const openStore = (testOutcome: TestOutcome = 'success'): Billing | null =>
-  isTestBilling() ? createTestBilling(testOutcome) : null
+export const openBilling = (clock: Clock): Billing | null =>
+  buildSettings().billing === 'test' ? createTestBilling(clock) : null

@@ -1,53 +1,51 @@
-import type { Provider, SignIn } from '@vocab/api'
-import type { LangCode } from '@vocab/core'
 import { backend } from '@/services/backend'
-import { requestIdToken } from '@/services/openId'
+import { endRetiredTokens, retireToken } from '@/services/retiredTokens'
+import { put } from '@/services/storage/table'
 import { tokenVault } from '@/services/tokenVault'
-import type { Stores } from '../createStores'
-import { profileChange } from '../preferences'
-import { PROFILE } from '../tables'
+import type { Stores } from '@/stores/createStores'
+import { profileChange } from '@/stores/preferences'
+import { PROFILE } from '@/stores/tables'
+import { SIGNED_IN_AS } from './accountTables'
 
 export { failureOf, type Failure } from '@/services/backend'
-export { configuredProviders, handBackAnswer } from '@/services/openId'
 
-async function linkProfile(stores: Stores, { userId, token }: SignIn): Promise<void> {
-  await tokenVault.write(token)
-  await stores.saved.save([profileChange(stores, { userId })])
-}
+const unlinkProfile = (stores: Stores): Promise<void> =>
+  stores.saved.save([profileChange(stores, { userId: null }), put(SIGNED_IN_AS, null)])
 
-export const requestCode = async (email: string, lang: LangCode): Promise<void> =>
-  backend().requestCode(email, lang)
-
-export const signInWithCode = async (stores: Stores, email: string, code: string): Promise<void> =>
-  linkProfile(stores, await backend().verifyCode(email, code))
-
-/** Does nothing if the learner closes the provider's page. */
-export async function signInWithProvider(stores: Stores, provider: Provider): Promise<void> {
-  const idToken = await requestIdToken(provider)
-  if (idToken === null) return
-  await linkProfile(stores, await backend().signInWithProvider(provider, idToken))
+async function giveUpToken(): Promise<void> {
+  // An entry that can no longer be decrypted can still be removed.
+  const token = await tokenVault.read().catch(() => null)
+  if (token !== null) await retireToken(token)
+  await tokenVault.remove()
 }
 
 export async function signOut(stores: Stores): Promise<void> {
-  await tokenVault.remove()
-  await stores.saved.save([profileChange(stores, { userId: null })])
+  await giveUpToken()
+  await unlinkProfile(stores)
 }
 
 /** The system's backup brings a profile to a new phone, but never its token. */
 export async function signOutIfTokenIsGone(stores: Stores): Promise<void> {
   if (!stores.saved.readEntry(PROFILE)?.userId) return
   // A keychain that cannot be read now may still hold it.
-  if ((await tokenVault.read().catch(() => undefined)) !== null) return
-  await stores.saved.save([profileChange(stores, { userId: null })])
+  if ((await tokenVault.read().catch(() => undefined)) === null) await unlinkProfile(stores)
+}
+
+/** Completes a sign-out that was made offline, or cut short. */
+export async function completeSignOuts(stores: Stores): Promise<void> {
+  await Promise.all([signOutIfTokenIsGone(stores), endRetiredTokens()])
 }
 
 export async function eraseDevice({ saved }: Stores): Promise<void> {
   await saved.replaceAll({})
-  await tokenVault.remove()
+  await giveUpToken()
 }
 
 /** The server goes first: if it fails, nothing on the device has changed. */
-export async function deleteAccount(stores: Stores): Promise<void> {
+export async function deleteAccount({ saved }: Stores): Promise<void> {
+  // A locked keychain fails here, and does not pass for a sign-in that has ended.
+  await tokenVault.read()
   await backend().deleteAccount()
-  await eraseDevice(stores)
+  await saved.replaceAll({})
+  await tokenVault.remove()
 }

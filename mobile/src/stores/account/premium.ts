@@ -1,8 +1,8 @@
 import { premiumStatus, type Entitlement, type PremiumStatus } from '@vocab/core'
 import { useFocusEffect } from 'expo-router'
 import { useCallback, useState } from 'react'
-import { useEntry, useStores } from '../useStores'
-import { ENTITLEMENT } from './accountTables'
+import { useEntry, useStores } from '@/stores/useStores'
+import { ENTITLEMENT, RECEIPT } from './accountTables'
 
 export const useEntitlement = (): Entitlement | undefined => useEntry(ENTITLEMENT)
 
@@ -16,7 +16,10 @@ export function usePremiumStatus(): PremiumStatus {
   const [atOpening, setAtOpening] = useState(statusNow)
   useFocusEffect(useCallback(() => setAtOpening(statusNow()), [statusNow]))
   const present = premiumStatus(useEntitlement() ?? null, clock.now())
-  return atOpening === 'active' ? atOpening : present
+  const isRefused = useEntry(RECEIPT)?.refusal !== undefined
+  if (atOpening === 'active') return atOpening
+  // No connection would confirm a receipt that the server has refused.
+  return present === 'unconfirmed' && isRefused ? 'expired' : present
 }
 
 export const usePremium = (): boolean => usePremiumStatus() === 'active'
