@@ -33,7 +33,87 @@ for (const [outcome, action, message] of [
     await app.open(FREE, '/paywall')
     await app.tap(`billing-${outcome}`, action)
     await expect(app.id('purchase-problem')).toContainText(message)
-    expect(await app.stored()).not.toContain('entitlement')
+    await app.goto('/favorites')
+    await expect(app.id('buy')).toBeVisible()
+  })
+}
+
+test("the Paywall shows the store's prices, and the chosen one beside Buy", async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 568 })
+  await app.open(FREE, '/paywall')
+  await expect(app.id('price')).toContainText('$29.99 a year')
+  await expect(app.id('price')).toBeInViewport({ ratio: 1 })
+  await expect(app.id('plan-monthly')).toContainText('$4.99')
+  await app.tap('plan-monthly')
+  await expect(app.id('price')).toContainText('$4.99 a month')
+})
+
+test('a receipt that is refused for good shows why, also after a restart, and Buy stays', async ({
+  app,
+}) => {
+  await app.open(FREE, '/paywall')
+  await app.tap('billing-refused', 'buy')
+  await expect(app.id('purchase-problem')).toContainText('not valid')
+  await app.page.reload()
+  await expect(app.id('purchase-problem')).toContainText('not valid')
+  await app.tap('buy')
+  await expect(app.id('premium-active')).toBeVisible()
+})
+
+test('an old purchase that the server now refuses leads to Buy, not to "Connect"', async ({
+  app,
+}) => {
+  const receipt = { value: { text: 'of-a-store-that-is-not-configured', verified: true } }
+  await app.open({ ...FREE, ...premium(Date.now() - 8 * DAY), receipt }, '/paywall')
+  await expect(app.id('purchase-problem')).toContainText('cannot verify')
+  await app.tap('buy')
+  await expect(app.id('premium-active')).toBeVisible()
+})
+
+test('a pending purchase says so, and gives Premium when it is approved', async ({ app }) => {
+  await app.open(FREE, '/paywall')
+  await app.tap('billing-pending', 'buy')
+  await expect(app.id('purchase-pending')).toBeVisible()
+  await expect(app.id('premium-active')).toBeVisible({ timeout: 20_000 })
+})
+
+test('a purchase that arrives at launch unlocks Home without a visit to the Paywall', async ({
+  app,
+}) => {
+  await app.open(FREE, '/paywall')
+  await app.tap('billing-interrupted', 'buy')
+  await app.id('purchase-problem').waitFor()
+  const reopened = await app.killAndReopen()
+  await reopened.id('open-favorites').waitFor()
+  await expect(reopened.id('lock')).toHaveCount(0)
+})
+
+test('slow verification shows that it is working, and a store that is down is a retry', async ({
+  app,
+}) => {
+  await app.open(FREE, '/paywall')
+  await app.page.route(
+    '**/entitlement/verify',
+    async (route) => {
+      await app.id('verifying').waitFor()
+      await route.fulfill({ status: 503, json: { reason: 'store_unavailable' } })
+    },
+    { times: 1 },
+  )
+  await app.tap('buy')
+  await expect(app.id('purchase-problem')).toContainText('The store did not answer')
+  await expect(app.id('buy')).toHaveCount(0)
+  await app.tap('confirm-premium')
+  await expect(app.id('premium-active')).toBeVisible()
+})
+
+for (const [entitlement, detail] of [
+  [premium(Date.now() - DAY, Date.now() - 1000), 'Your Premium has expired'],
+  [premium(Date.now() - 8 * DAY), 'Connect to confirm Premium'],
+] as const) {
+  test(`Settings says "${detail}"`, async ({ app }) => {
+    await app.open({ ...FREE, ...entitlement }, '/settings')
+    await expect(app.id('open-paywall')).toContainText(detail)
   })
 }
 
@@ -116,7 +196,7 @@ test('the pool scrolls to its last word, and a new search starts from the top', 
   }).toPass()
   expect(await app.id('word-row').count()).toBeLessThan(60)
   await app.id('search').fill('ja')
-  await expect(app.id('word-term').getByText('ja', { exact: true })).toBeInViewport()
+  await expect(app.id('word-term').getByText('ja', { exact: true }).first()).toBeInViewport()
 })
 
 test('a list on a hidden screen draws no more rows, and keeps its place', async ({ app }) => {
