@@ -55,7 +55,7 @@ export function usePaywall(): Paywall {
   const refused: PurchaseOutcome | null = receipt?.refusal
     ? { status: 'unverified', failure: { reason: receipt.refusal } }
     : null
-  // A failure to verify is over once the server has answered in the background.
+  // A retry in the background may have met a refusal since.
   const isOutdated = lastOutcome?.status === 'unverified' && refused !== null
   return {
     purchases,

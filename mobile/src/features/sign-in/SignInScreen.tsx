@@ -41,7 +41,13 @@ export function SignInScreen(): ReactElement {
     <Page
       testID="sign-in"
       footer={
-        <Button label={t('signIn.skip')} testID="skip-sign-in" onPress={goOnWithoutAccount} />
+        <Button
+          // Above the keyboard, a second main button would be taken for the one that submits the code.
+          tone={asksForCode ? 'plain' : 'primary'}
+          label={t('signIn.skip')}
+          testID="skip-sign-in"
+          onPress={goOnWithoutAccount}
+        />
       }
     >
       <Banner
