@@ -37,8 +37,12 @@ const romanizeKorean = (text: string, pos: PartOfSpeech): string =>
     (pos === 'noun' ? splitBeforeH(word) : [word]).map((part) => romanize(respell(part))).join(''),
   )
 
+/** Looks are told in the past tense: nobody says 잘생겨요. */
+const inUsualTense = (polite: string): string => polite.replace(/(?<=[잘못]생)겨요$/, '겼어요')
+
 export function koreanAids({ term, fields }: Cell, pos: PartOfSpeech): ReadingAids {
   const romanized = fields.rom?.[0] ?? romanizeKorean(term, pos)
   const polite = politeKorean({ term, pos, traits: fields })
-  return polite === undefined ? { romanized } : { romanized, grammar: [['polite', polite]] }
+  if (polite === undefined) return { romanized }
+  return { romanized, grammar: [['polite', inUsualTense(polite)]] }
 }
