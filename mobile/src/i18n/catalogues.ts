@@ -1,8 +1,7 @@
 import type { LangCode } from '@vocab/core'
-import translated from './catalogues/en.json'
-import account from './pending/account.json'
+import english from './catalogues/en.json'
 
-export const english = { ...translated, ...account }
+export { english }
 
 // Written out, since Metro makes a chunk only of an import that it can read.
 export const CATALOGUES: Record<LangCode, () => Promise<{ default: Record<string, string> }>> = {
