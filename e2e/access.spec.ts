@@ -115,6 +115,8 @@ test('Arabic mirrors at once: the back arrow, the slider, progress and the chart
     .id('count-slider')
     .click({ position: { x: (await app.id('count-slider').boundingBox())!.width - 2, y: 22 } })
   await expect(app.id('count-value')).toHaveText('1')
+  const thumb = await app.id('count-slider').locator('> *').nth(1).boundingBox()
+  expect(thumb!.x).toBeGreaterThan(240)
   await app.id('count-slider').press('ArrowLeft')
   await app.tap('start-session', 'skip', 'skip', 'skip')
   await expect(app.id('progress')).toHaveText('2 / 2')

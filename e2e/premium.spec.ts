@@ -171,9 +171,24 @@ test('after expiry, Resume offers to renew or to go on with the free words', asy
   )
   await app.tap('renew')
   await expect(app.text('Your Premium has expired')).toBeVisible()
-  await app.tap('back', 'free-words-only')
+  await app.tap('back')
+  await expect(app.id('locked-session')).toContainText('1 word leaves the session')
+  await app.tap('free-words-only')
   await expect(app.id('prompt')).toHaveText('dog')
   await expect(app.id('progress')).toHaveText('1 / 1')
+})
+
+test('after expiry, a session with no free word left waits, and earns nothing', async ({ app }) => {
+  await app.resume({ concepts: ['dog', HARD.id.slice(3)], reps: 1 }, premium())
+  await app.writeWord()
+  await app.tap('exit-session')
+  await app.page.clock.install({ time: Date.now() + 400 * DAY })
+  await app.goto('/practice')
+  await expect(app.id('renew')).toBeVisible()
+  await expect(app.id('free-words-only')).toHaveCount(0)
+  await app.tap('back')
+  await expect(app.id('today-title')).toHaveText('Word 2 of 2')
+  await expect(app.id('streak')).toHaveText('Start a streak')
 })
 
 test('a locked pool entry shows its term and a lock, but not its meaning', async ({ app }) => {

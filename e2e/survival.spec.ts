@@ -116,9 +116,9 @@ test.describe(() => {
     await app.answer('Hund')
     await app.field.fill('Hu')
     await app.page.evaluate(() => {
-      const { sqrt } = Math
-      Object.assign(window, { mend: () => (Math.sqrt = sqrt) })
-      Math.sqrt = () => {
+      const { pow } = Math
+      Object.assign(window, { mend: () => (Math.pow = pow) })
+      Math.pow = () => {
         throw new Error('A fault while drawing')
       }
     })

@@ -1,6 +1,6 @@
 import { typeScale } from '@vocab/theme'
 import { memo, type ReactElement } from 'react'
-import type { TextProps, TextStyle } from 'react-native'
+import type { TextProps } from 'react-native'
 import { fitType } from './fittedType'
 import { Span } from './primitives'
 import { useWriting, writingStyle, type Writing } from './writing'
@@ -42,13 +42,18 @@ export interface LabelProps extends TextProps {
 
 const EMS_PER_HEAVY_LETTER = 0.64
 const CARD_MARGINS = 72
-/** Chinese and Japanese may break anywhere. */
-const WORD = /[^\s\-\u2E80-\u9FFF\uFF00-\uFFEF]+/g
+const SQUARE_LETTER = /[\u2E80-\uD7FF\uFF00-\uFFEF]/g
+const WORD = /[^\s-]+/g
+/** The interface's Chinese and Japanese sentences have no spaces, and may break anywhere. */
+const WORD_IN_SENTENCE = /[^\s\-\u2E80-\u9FFF\uFF00-\uFFEF]+/g
 
-function fittedStyle(text: string, size: number, margins: number): TextStyle | undefined {
-  const longest = Math.max(1, ...(text.match(WORD) ?? []).map(({ length }) => length))
-  return fitType(size, longest * EMS_PER_HEAVY_LETTER, margins)
+function emsOf(word: string): number {
+  const squares = word.match(SQUARE_LETTER)?.length ?? 0
+  return squares + (word.length - squares) * EMS_PER_HEAVY_LETTER
 }
+
+const longestWordEms = (text: string, isTerm: boolean): number =>
+  Math.max(1, ...(text.match(isTerm ? WORD : WORD_IN_SENTENCE) ?? []).map(emsOf))
 
 export const Label = memo(function Label(props: LabelProps): ReactElement {
   const ownWriting = useWriting()
@@ -60,7 +65,14 @@ export const Label = memo(function Label(props: LabelProps): ReactElement {
     <Span
       {...writing}
       accessibilityLanguage={writing.lang}
-      style={fits ? { ...style, ...fittedStyle(fits, typeScale[size][0], margins) } : style}
+      style={
+        fits
+          ? {
+              ...style,
+              ...fitType(typeScale[size][0], longestWordEms(fits, writing !== ownWriting), margins),
+            }
+          : style
+      }
       className={`max-w-full shrink ${kindClass} ${COLORS[color]} ${className}`}
       {...text}
     />

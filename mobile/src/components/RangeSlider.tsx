@@ -1,5 +1,6 @@
 import Slider from '@react-native-community/slider'
 import type { ReactElement } from 'react'
+import { Platform } from 'react-native'
 import { Directed } from './Directed'
 import { usePalette } from './usePalette'
 import { useWriting } from './writing'
@@ -37,7 +38,8 @@ export function RangeSlider(props: RangeSliderProps): ReactElement {
   }
 
   return (
-    <Directed dir="ltr">
+    // On web, `inverted` mirrors only the pointer, and the track follows the page's direction.
+    <Directed dir={mirrored && Platform.OS === 'web' ? 'rtl' : 'ltr'}>
       <Slider
         testID={testID}
         aria-label={label}

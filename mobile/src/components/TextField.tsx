@@ -28,7 +28,7 @@ export const TextField = memo(function TextField(props: TextFieldProps): ReactEl
       autoCorrect={false}
       spellCheck={false}
       placeholderTextColor={usePalette()['ink-soft']}
-      className={`min-h-12 min-w-0 overflow-hidden rounded-md border-2 border-outline bg-surface px-3 text-[1.125rem] font-semibold text-ink focus:border-select-edge web:outline-select-edge ${className}`}
+      className={`min-h-12 min-w-0 overflow-hidden rounded-md border-2 border-outline bg-surface px-3 text-[1.125rem] font-semibold text-ink focus:border-select-edge web:text-ellipsis web:outline-select-edge ${className}`}
       {...input}
       onChangeText={onChangeText}
     />

@@ -6,10 +6,12 @@ import { Label } from '@/components/Label'
 import { LiveRegion } from '@/components/LiveRegion'
 import { Box } from '@/components/primitives'
 import { Touch } from '@/components/Touch'
+import { useTextScale } from '@/components/useTextScale'
 import { useTranslator, WRITINGS } from '@/i18n'
 import { pairInWords } from './pairInWords'
 
 const MIN_WIDTH_FOR_LARGER_NAMES = 380
+const MAX_SCALE_FOR_THREE_COLUMNS = 1.2
 
 interface LanguageListProps {
   side: 'native' | 'target'
@@ -22,6 +24,7 @@ export function LanguageList({ side, chosen, onChoose }: LanguageListProps): Rea
   const { t } = useTranslator()
   const title = t(`pair.${side}`)
   const kind = useWindowDimensions().width >= MIN_WIDTH_FOR_LARGER_NAMES ? 'note' : 'caption'
+  const share = useTextScale() > MAX_SCALE_FOR_THREE_COLUMNS ? 'min-w-[50%]' : 'min-w-[33%]'
 
   function cell(lang: LangCode): ReactElement {
     const isChosen = lang === chosen
@@ -33,7 +36,7 @@ export function LanguageList({ side, chosen, onChoose }: LanguageListProps): Rea
         aria-checked={isChosen}
         testID={`${side}-${lang}`}
         onPress={() => onChoose(lang)}
-        className={`min-h-11 min-w-[33%] grow items-center justify-center rounded-sm active:opacity-60 ${isChosen ? 'bg-select' : 'bg-surface'}`}
+        className={`min-h-11 ${share} grow items-center justify-center rounded-sm active:opacity-60 ${isChosen ? 'bg-select' : 'bg-surface'}`}
       >
         <Label kind={kind} color={isChosen ? 'on-fill' : 'ink'} writing={WRITINGS[lang]}>
           {ENDONYMS[lang]}

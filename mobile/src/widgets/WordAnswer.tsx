@@ -13,6 +13,8 @@ export interface AnswerParts {
   term: ReactNode
   /** A reading, or another form of the word. */
   aside: ReactNode
+  /** The romaji that an attempt in romaji is corrected against. It is never hidden. */
+  romaji?: ReactNode
 }
 
 function partsOf(word: Word): AnswerParts {
@@ -23,11 +25,11 @@ function partsOf(word: Word): AnswerParts {
   return { article, term, aside: aside === term ? undefined : aside }
 }
 
-function Romanization({ word }: { word: Word }): ReactElement | null {
-  if (useEntry(HIDES_ROMANIZATION) || word.romanized === '') return null
+export function Romanization({ children }: { children: ReactNode }): ReactElement | null {
+  if (useEntry(HIDES_ROMANIZATION) || children === '') return null
   return (
     <Label kind="note" color="ink-soft" writing={WRITINGS.en} testID="shown-romanization">
-      {word.romanized}
+      {children}
     </Label>
   )
 }
@@ -42,7 +44,7 @@ export function WordSound({ word }: { word: Word }): ReactElement {
           {reading}
         </Label>
       )}
-      <Romanization word={word} />
+      <Romanization>{word.romanized}</Romanization>
     </>
   )
 }
@@ -112,7 +114,7 @@ interface WordAnswerProps extends Pick<LabelProps, 'kind' | 'color'> {
 export function WordAnswer(props: WordAnswerProps): ReactElement {
   const { word, kind = 'title', color = 'select-ink', marked, withGrammar, atStart, onSay } = props
   const writing = WRITINGS[word.lang]
-  const { article, term, aside } = { ...partsOf(word), ...marked }
+  const { article, term, aside, romaji } = { ...partsOf(word), ...marked }
   return (
     <Box className={`max-w-full shrink ${atStart ? 'items-start' : 'items-center'}`}>
       <Box className="max-w-full flex-row items-center">
@@ -135,7 +137,13 @@ export function WordAnswer(props: WordAnswerProps): ReactElement {
               {aside}
             </Label>
           )}
-          <Romanization word={word} />
+          {romaji ? (
+            <Label color="ink-soft" writing={WRITINGS.en} testID="shown-romanization">
+              {romaji}
+            </Label>
+          ) : (
+            <Romanization>{word.romanized}</Romanization>
+          )}
         </Box>
         {onSay && <SayButton onPress={onSay} />}
       </Box>

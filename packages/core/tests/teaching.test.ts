@@ -1,5 +1,5 @@
 import { summarize } from '../src'
-import { fadedLetters, hintedLetters, maxHintLetters } from '../src/practice/letters'
+import { fadedLetters, hintedLetters, hintedRomaji, maxHintLetters } from '../src/practice/letters'
 import { remember, type Outcome } from '../src/review'
 import { Learner, start, teach } from './learner'
 import { wordOf } from './support'
@@ -52,6 +52,11 @@ test.each([
     expect([fadedLetters(word, 2), hintedLetters(word, 99)]).toEqual([faded, hinted])
   },
 )
+
+test('a hint in Japanese gives the same share of the romaji', () => {
+  const word = wordOf('学校', { lang: 'ja', readings: ['がっこう'], romanized: 'gakkō' })
+  expect([1, 9].map((count) => hintedRomaji(word, count))).toEqual(['g____', 'ga___'])
+})
 
 test('a hint speaks first, then gives up to half of the letters, and leaves the result alone', () => {
   const learner = Object.assign(start(1, 1), { canHear: true })

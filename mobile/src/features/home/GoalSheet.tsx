@@ -38,7 +38,7 @@ export function GoalSheet({
     <Sheet
       title={t('today.choices')}
       onClose={onClose}
-      footer={<Button label={t('practice.done')} testID="close-choices" onPress={onClose} />}
+      footer={<Button label={t('common.close')} testID="close-choices" onPress={onClose} />}
     >
       <GoalPicker />
       <Section title={t('today.source')} hint={t('today.sourceHint')} />

@@ -10,6 +10,8 @@ import { WordAnswer, type AnswerParts } from '@/widgets/WordAnswer'
 const TYPED_MARK = 'bg-danger-tint text-danger-ink line-through'
 const RIGHT_MARK = 'bg-amber-tint text-ink underline'
 
+const ROMAJI = /^[\p{Script=Latin}\s'-]+$/u
+
 /** The runs between two offsets of the text, with those that differ marked. */
 function marked(segments: Segment[], className: string, from = 0, to = Infinity): ReactNode {
   let offset = 0
@@ -25,7 +27,12 @@ function marked(segments: Segment[], className: string, from = 0, to = Infinity)
   })
 }
 
-function markedParts(segments: Segment[], expected: string, { term }: Word): Partial<AnswerParts> {
+function markedParts(
+  segments: Segment[],
+  expected: string,
+  { term, lang }: Word,
+): Partial<AnswerParts> {
+  if (lang === 'ja' && ROMAJI.test(expected)) return { romaji: marked(segments, RIGHT_MARK) }
   if (!expected.endsWith(term)) return { aside: marked(segments, RIGHT_MARK) }
   const termStart = expected.length - term.length
   return {

@@ -4,7 +4,7 @@ import { Label } from '@/components/Label'
 import { LiveRegion } from '@/components/LiveRegion'
 import { Box } from '@/components/primitives'
 import { useTranslator, WRITINGS } from '@/i18n'
-import { SayButton, WordAnswer, WordExample, WordSound } from '@/widgets/WordAnswer'
+import { Romanization, SayButton, WordAnswer, WordExample, WordSound } from '@/widgets/WordAnswer'
 import { explain, isFarOff, nameLetters } from './explain'
 import { MarkedSpelling } from './MarkedSpelling'
 import { OfferButton } from './OfferButton'
@@ -58,6 +58,9 @@ function givenPart({ turn, room, sound }: TurnPartProps): ReactElement | null {
         >
           {withSpacedBlanks(letters)}
         </Label>
+      )}
+      {turn.romajiLetters !== null && (
+        <Romanization>{withSpacedBlanks(turn.romajiLetters)}</Romanization>
       )}
       {turn.showsSound && <WordSound word={word} />}
       {onSay && <SayButton isLarge={!turn.showsPrompt} onPress={onSay} />}

@@ -1,5 +1,6 @@
 import { useCallback, useState } from 'react'
 import { useWindowDimensions, type LayoutChangeEvent } from 'react-native'
+import { useTextScale } from '@/components/useTextScale'
 
 /** What gives way as height runs short, mostly to the keyboard. */
 export interface Room {
@@ -22,13 +23,14 @@ const MENU_HEIGHT = 60
 
 export function useRoom(menuOpen: boolean): MeasuredRoom {
   // The window stands in until the first layout, so that the screen does not open in another shape.
-  const { height: windowHeight, fontScale } = useWindowDimensions()
+  const windowHeight = useWindowDimensions().height
   const [measured, setMeasured] = useState<number>()
   const onLayout = useCallback(
     (event: LayoutChangeEvent) => setMeasured(event.nativeEvent.layout.height),
     [],
   )
-  const height = (measured ?? windowHeight) / Math.sqrt(fontScale)
+  // Text grows with its scale and space does not, so the need for room grows by less.
+  const height = (measured ?? windowHeight) / Math.pow(useTextScale(), 0.75)
   const left = height - (menuOpen ? MENU_HEIGHT : 0)
   return {
     room: {

@@ -37,5 +37,12 @@ const hintedText = ({ term, readings }: Word): string =>
 
 export const maxHintLetters = (word: Word): number => Math.floor(countLetters(hintedText(word)) / 2)
 
+/** The same share of the romaji, for a learner who cannot read kana yet. */
+export function hintedRomaji(word: Word, count: number): string | null {
+  if (word.lang !== 'ja') return null
+  const share = Math.min(count, maxHintLetters(word)) / countLetters(hintedText(word))
+  return beginningOf(word.romanized, Math.floor(share * countLetters(word.romanized)))
+}
+
 export const hintedLetters = (word: Word, count: number): string =>
   beginningOf(hintedText(word), Math.min(count, maxHintLetters(word)))

@@ -3,7 +3,7 @@ import { rulesOf, type TurnAction, type TurnKind } from '../session/modes'
 import { quizOptions } from '../session/quiz'
 import { askedWordId, turnKindOf, type Session } from '../session/session'
 import type { Word } from '../word'
-import { fadedLetters, hintedLetters, maxHintLetters } from './letters'
+import { fadedLetters, hintedLetters, hintedRomaji, maxHintLetters } from './letters'
 import { placeOf, type Grader, type PracticeState } from './state'
 
 const GLANCE_MS = 1500
@@ -43,6 +43,7 @@ export interface Turn {
   showsExample: boolean
   /** Some letters of the word, with blanks for the rest. */
   letters: string | null
+  romajiLetters: string | null
   /** Whether the word's reading is given with the letters. */
   showsSound: boolean
   /** The attempt that the screen comments on. */
@@ -99,6 +100,7 @@ function finishedTurn({ finished }: PracticeState, session: Session, shared: Sha
     showsWord: true,
     showsExample: true,
     letters: null,
+    romajiLetters: null,
     showsSound: false,
     message: isWrongChoice ? 'notQuite' : chosenId !== null || attempt ? 'correct' : 'done',
     actions: [],
@@ -146,6 +148,7 @@ function openTurn(state: PracticeState, session: Session, shared: Shared, canHea
       : !showsWord && hintLetters
         ? hintedLetters(word, hintLetters)
         : null,
+    romajiLetters: !showsWord && !isFaded && hintLetters ? hintedRomaji(word, hintLetters) : null,
     showsSound: isFaded,
     message: message(),
     actions,
