@@ -31,4 +31,6 @@ export function useTurnSpeech({ word, speechCue, isSpeechAskedFor }: Turn, canHe
     return () => clearTimeout(timer)
   }, [stores, word, cue])
   useEffect(() => () => stopSpeaking(stores), [stores, word, canHear, isFocused])
+  // A word that failed gets another chance when it comes back.
+  useEffect(() => () => stores.speech.setState({ failedWordId: null }), [stores, word])
 }
