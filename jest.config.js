@@ -1,19 +1,19 @@
-const phone = (platform) => {
-  const preset = require(`jest-expo/${platform}/jest-preset`)
-  return {
-    preset: `jest-expo/${platform}`,
-    displayName: platform,
-    rootDir: 'mobile',
-    testMatch: ['<rootDir>/tests/screens/**/*.test.tsx', ...(platform === 'ios' ? [STORES] : [])],
-    setupFiles: ['<rootDir>/tests/support/nativeModules.ts'],
-    moduleNameMapper: {
-      '\\.css$': '<rootDir>/tests/support/empty.js',
-      '^@/(.*)$': '<rootDir>/src/$1',
-    },
-    transformIgnorePatterns: preset.transformIgnorePatterns,
-  }
-}
-const STORES = '<rootDir>/tests/*.test.ts'
+const phone = (displayName, platform, project) => ({
+  preset: `jest-expo/${platform}`,
+  displayName,
+  rootDir: 'mobile',
+  setupFiles: ['<rootDir>/tests/support/nativeModules.ts'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: require(`jest-expo/${platform}/jest-preset`).transformIgnorePatterns,
+  ...project,
+})
+
+const screens = (platform) =>
+  phone(platform, platform, {
+    testMatch: ['<rootDir>/tests/screens/**/*.test.tsx'],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/phone/setUp.ts'],
+    transform: { '\\.css$': ['<rootDir>/tests/support/phone/compileStyles.js', { platform }] },
+  })
 
 module.exports = {
   // With a cold cache, a file's first test waits for Babel to compile the whole app.
@@ -27,7 +27,8 @@ module.exports = {
       // These ship as ES modules only.
       transformIgnorePatterns: ['/node_modules/(?!(jose|koroman)/)'],
     },
-    phone('ios'),
-    phone('android'),
+    phone('stores', 'ios', { testMatch: ['<rootDir>/tests/*.test.ts'] }),
+    screens('ios'),
+    screens('android'),
   ],
 }
