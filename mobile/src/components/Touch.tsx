@@ -23,10 +23,9 @@ export function Touch({ onPress, instant, role = 'button', ...props }: TouchProp
     <Pressable
       role={role}
       onPressIn={() => (beganTooSoon.current = !isAllowed())}
-      onPress={() => {
-        if (!beganTooSoon.current) press()
-        beganTooSoon.current = false
-      }}
+      // This comes just before onPress. TalkBack's click comes with neither, and must find it reset.
+      onPressOut={() => setTimeout(() => (beganTooSoon.current = false))}
+      onPress={() => beganTooSoon.current || press()}
       {...props}
     />
   )
