@@ -1,7 +1,7 @@
 import { hasAppKeys } from '@vocab/core'
 import { useFocusEffect } from 'expo-router'
 import { useCallback, useEffect, type ReactElement } from 'react'
-import type { TextInputSubmitEditingEvent } from 'react-native'
+import { Platform, type TextInputSubmitEditingEvent } from 'react-native'
 import { Button } from '@/components/Button'
 import { Box } from '@/components/primitives'
 import { TextField } from '@/components/TextField'
@@ -15,6 +15,8 @@ import { useRoom } from './useRoom'
 import { useTyping } from './useTyping'
 import { WordActions } from './WordActions'
 import { OfferButton, WritingFeedback } from './WritingFeedback'
+
+const AFTER_NEXT_FRAME_MS = 100
 
 /** Stays mounted from one written word to the next, and so do the focus and the keyboard. */
 export function WritingTurn(props: TurnProps): ReactElement {
@@ -35,9 +37,14 @@ export function WritingTurn(props: TurnProps): ReactElement {
   // A system keyboard comes or goes only when the field takes the focus anew.
   useEffect(() => {
     const input = ref.current
-    input?.focus()
-    return () => input?.blur()
-  }, [ref, hasKeys])
+    // Android runs a frame's commands before its props, and would focus with the old input mode.
+    if (Platform.OS !== 'android') input?.focus()
+    const timer = Platform.OS === 'android' ? setTimeout(focus, AFTER_NEXT_FRAME_MS) : undefined
+    return () => {
+      clearTimeout(timer)
+      input?.blur()
+    }
+  }, [ref, focus, hasKeys])
 
   const onSubmitEditing = useCallback(
     ({ nativeEvent }: TextInputSubmitEditingEvent) => submit(nativeEvent.text),
