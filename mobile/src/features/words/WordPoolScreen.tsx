@@ -10,6 +10,7 @@ import {
 import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react'
 import { Button } from '@/components/Button'
 import { Label } from '@/components/Label'
+import { LiveRegion } from '@/components/LiveRegion'
 import { Notice } from '@/components/Notice'
 import { Page } from '@/components/Page'
 import { Placeholder } from '@/components/Placeholder'
@@ -66,9 +67,11 @@ function WordPool({ pool }: PoolProps): ReactElement {
           <Label kind="title" role="heading" aria-level={1}>
             {t('words.title')}
           </Label>
-          <Label kind="note" color="ink-soft" aria-live="polite" testID="word-count">
-            {count}
-          </Label>
+          <LiveRegion says={query === '' && !isFiltered ? '' : count}>
+            <Label kind="note" color="ink-soft" testID="word-count">
+              {count}
+            </Label>
+          </LiveRegion>
         </Box>
         <Box className="flex-row items-center gap-2">
           <TextField
