@@ -1,6 +1,7 @@
-import { useEffect, useState, type ReactElement } from 'react'
+import { useEffect, useRef, useState, type ReactElement } from 'react'
 import { Animated, StyleSheet, View } from 'react-native'
 import { usePressGuard } from '@/components/pressGuard'
+import { useFingers } from './useFingers'
 import type { KeyProps } from './keyboard'
 
 /** Touch events, not Pressable: only one view at a time can be the responder. */
@@ -25,16 +26,20 @@ export function Key(props: KeyProps): ReactElement {
     onUp?.()
   }
 
+  const view = useRef<View>(null)
+  const { onTouchStart, onTouchEnd } = useFingers(view, { down, up })
+
   return (
     <View
+      ref={view}
       accessible
       role="button"
       aria-label={label}
       testID={testID}
       className={className}
-      onTouchStart={down}
-      onTouchEnd={up}
-      onTouchCancel={up}
+      onTouchStart={onTouchStart}
+      onTouchEnd={onTouchEnd}
+      onTouchCancel={onTouchEnd}
       accessibilityActions={[{ name: 'activate' }]}
       onAccessibilityAction={() => (down(), up())}
     >
