@@ -67,8 +67,11 @@ test('backspace erases one letter on a tap, and goes on for as long as it is hel
   expect(nativeField().text).toBe('домдо')
 
   const lift = await fingerDown(view('key-backspace'))
-  while (nativeField().text.length > 2) await wait(50)
+  await wait(1000)
   await lift()
+  await wait(1)
+  expect(nativeField().text).toBe('')
+  await pressLetters('до')
   await look()
   expect(nativeField().text).toBe('до')
 })

@@ -2,6 +2,8 @@ import { router } from 'expo-router'
 import { screen } from 'expo-router/testing-library'
 import { answer, happen, look, tap, view, wait } from './app'
 
+const UNTIL_UNDO_HAS_GONE_MS = 11_000
+
 async function visit(url: string) {
   await happen(() => router.push(url as never))
   await look()
@@ -29,7 +31,8 @@ export async function tourEveryScreen(check: (testId: string) => unknown) {
   await answer('Hnud')
   await stopAfter(['practice-menu'], 'attempt')
   await tap('mark-known')
-  await wait(2000)
+  await wait(UNTIL_UNDO_HAS_GONE_MS)
+  await look()
   await stopAt('summary')
   await stopAfter(['back-home', 'tab-words'], 'word-pool')
   await stopAfter(['open-filters'], 'close-filters')
