@@ -25,7 +25,7 @@ function TurnTag({ kind, isNew }: { kind: TurnKind; isNew: boolean }): ReactElem
   return (
     <Box className="shrink flex-row flex-wrap gap-1 py-1">
       <Tag tone="select" icon={MODE_ICONS[mode]} label={t(`mode.${mode}`)} testID="current-mode" />
-      {isNew && <Tag tone="good" icon="seedling" label={t('stage.new')} testID="new-word" />}
+      {isNew && <Tag tone="good" icon="seedling" label={t('stage.new')} testID="new-tag" />}
     </Box>
   )
 }
@@ -41,7 +41,8 @@ export function PromptCard({ turn, room, toggleMenu, children }: PromptCardProps
   const { word, counter, showsPrompt, showsWord, showsExample } = turn
   const { isCompact, isCramped } = room
   const scroller = useRef<ScrollView>(null)
-  const hasFeedback = showsWord || turn.attempt !== null || turn.letters !== null
+  const hasMessage = turn.attempt !== null && (isCramped || turn.attempt.grade.verdict !== 'exact')
+  const hasFeedback = showsWord || hasMessage || turn.letters !== null
   const example = useMemo(
     () => (showsWord ? word.promptExample : promptExampleOf(word)),
     [word, showsWord],
