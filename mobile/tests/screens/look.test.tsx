@@ -2,6 +2,7 @@ import { palettes, typeScale, type Palette } from '@vocab/theme'
 import { screen, within } from 'expo-router/testing-library'
 import { processColor, StyleSheet } from 'react-native'
 import type { ReactTestInstance } from 'react-test-renderer'
+import { chooseLanguages } from '@/stores/preferences'
 import { answer, grantPremium, happen, nativeField, open, tap, type, view } from '../support/app'
 import { begin, onboard } from '../support/learner'
 import { hostsAround, fingerDown } from '../support/phone/finger'
@@ -10,7 +11,6 @@ import { setFrame } from '../support/phone/NativeView'
 import { system } from '../support/phone/system'
 import { practise } from '../support/practice'
 import { tourEveryScreen } from '../support/tour'
-import { chooseLanguages } from '@/stores/preferences'
 
 const styleOf = ({ props }: ReactTestInstance) => StyleSheet.flatten(props.style) ?? {}
 const hostsOfScreen = () => screen.root.findAll(({ type }) => typeof type === 'string')
@@ -46,7 +46,8 @@ async function openHome(nativeLang: 'en' | 'ar') {
 describe('styles', () => {
   test('classes become sizes and colours, and follow the theme without losing the draft', async () => {
     await practise(['dog'])
-    await type('answer-input', 'Hu')
+    await tap('letter-ü')
+    await type('answer-input', 'ber')
     const [fontSize, lineHeight] = typeScale['2xl']
     expect(view('prompt')).toHaveStyle({ fontSize, lineHeight, fontWeight: '900' })
     expect(view('turn')).toHaveStyle({ flexGrow: 1, paddingLeft: 16, rowGap: 12 })
@@ -57,7 +58,7 @@ describe('styles', () => {
       expectColour(view('answer-input'), 'borderColor', palettes[theme]['select-edge'])
       expectOnlyColoursOf(palettes[theme])
     }
-    expect(nativeField().text).toBe('Hu')
+    expect(nativeField().text).toBe('über')
   })
 
   test('a button looks different under a finger', async () => {

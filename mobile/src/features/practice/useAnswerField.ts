@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react'
-import type { TextInput } from 'react-native'
+import { useColorScheme, useWindowDimensions, type TextInput } from 'react-native'
 import { useStores } from '@/stores/useStores'
 import { LATE_CHANGE_MS, type Caret, type UseAnswerField } from './answerField'
 
@@ -36,6 +36,14 @@ export const useAnswerField: UseAnswerField = ({ initialText, onType }) => {
     },
     [clock],
   )
+
+  // When its colour or size changes, the phone puts back the text that was last written to it.
+  const look = `${useColorScheme()} ${useWindowDimensions().fontScale}`
+  const lastLook = useRef(look)
+  useLayoutEffect(() => {
+    if (look !== lastLook.current) write(typed.current, selection.current?.end)
+    lastLook.current = look
+  }, [look, write])
 
   function onChangeText(text: string): void {
     const last = cleared.current

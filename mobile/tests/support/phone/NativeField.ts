@@ -1,7 +1,11 @@
-import { Platform, TextInput } from 'react-native'
+import { Platform, StyleSheet, TextInput } from 'react-native'
 import { NativeView, type NativeProps } from './NativeView'
 
 export const keyboard = { isUp: false }
+
+/** The shadow nodes send the `text` prop again when it changes, and also when its colour does. */
+const contentOf = ({ text, style }: NativeProps) =>
+  text ? `${text} ${StyleSheet.flatten(style).color}` : ''
 
 /**
  * The native half of a text field, after RCTTextInputComponentView.mm and ReactEditText.kt. React
@@ -78,7 +82,8 @@ export class NativeField extends NativeView {
 
   private applyProps() {
     const { text = '', mostRecentEventCount } = this.props
-    if (text !== (this.appliedProps.text ?? '')) this.setText(mostRecentEventCount, text)
+    if (contentOf(this.props) !== contentOf(this.appliedProps))
+      this.setText(mostRecentEventCount, text)
     this.appliedProps = this.props
   }
 
