@@ -1,3 +1,5 @@
+import { withEndings } from './endings'
+
 /** The bases of a Japanese verb, to which every ending is added. */
 export interface VerbBases {
   negative: string
@@ -42,14 +44,11 @@ const ENDINGS = {
   derived: ['る', 'ます', 'ました', 'ません', 'ない', 'た', 'て'],
 }
 
-export const withEndings = (stem: string, endings: readonly string[]): string[] =>
-  endings.map((ending) => stem + ending)
-
 function godanBases(verb: string): VerbBases | undefined {
   const stem = verb.slice(0, -1)
   const row = GODAN[verb.slice(-1)]
   if (!row) return undefined
-  const [a, i, e, o] = withEndings(stem, [...row[0]])
+  const [a = '', i = '', e = '', o = ''] = withEndings(stem, [...row[0]])
   const polite = HONORIFIC.test(verb) ? `${stem}い` : i
   const isAru = ARU.test(verb)
   return {
@@ -78,7 +77,7 @@ const suruBases = (noun: string): VerbBases => ({
 
 function kuruBases(verb: string): VerbBases {
   const vowels = verb.endsWith('来る') ? '来来来' : 'こきく'
-  const [ko, ki, ku] = withEndings(verb.slice(0, -2), [...vowels])
+  const [ko = '', ki = '', ku = ''] = withEndings(verb.slice(0, -2), [...vowels])
   return {
     ...ichidanBases(ko),
     polite: ki,
