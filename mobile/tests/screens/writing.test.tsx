@@ -72,7 +72,7 @@ test('"It was a typo" takes the miss back, so that the word ends correct', async
 
 test('a new word is copied, then given in fewer letters, then written from memory', async () => {
   await practise(['water'], { reps: 4, showsNewFirst: true })
-  expect(view('new-word')).toBeOnTheScreen()
+  expect(view('new-tag')).toBeOnTheScreen()
   expect(view('shown-answer')).toHaveTextContent(/Wasser/)
   await answer('Wasser')
   expect(screen.queryByTestId('shown-answer')).toBeNull()
