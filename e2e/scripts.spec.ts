@@ -60,6 +60,9 @@ test('half a syllable is saved, a held Backspace repeats, and the choice of keys
   await expect(app.id('verdict-retry')).toContainText('Use the app’s keys')
   await expect(app.id('script-keys')).toHaveText(/keys/)
   await expect(app.field).not.toHaveAttribute('inputmode')
+  await app.tap('script-keys')
+  await expect(app.field).toHaveValue('')
+  await expect(app.id('verdict-retry')).toBeHidden()
 })
 
 test('200 fast presses lose none, and render no React component between answers', async ({

@@ -1,4 +1,5 @@
 import { undoTimeLeft } from '@vocab/core'
+import { useIsFocused } from 'expo-router'
 import { useCallback, useMemo, type ReactElement } from 'react'
 import { Snackbar } from '@/components/Snackbar'
 import { useTranslator } from '@/i18n'
@@ -33,7 +34,8 @@ export function UndoBar({
   const { practice } = useStores()
   const offer = useUndoOffer()
   const expire = useCallback(() => practice.send({ type: 'expireUndo' }), [practice])
-  if (!offer || (knownOnly && offer.knownCount === null)) return null
+  // A covered screen's bar would be read out a second time.
+  if (!useIsFocused() || !offer || (knownOnly && offer.knownCount === null)) return null
   const { knownCount } = offer
   const isReset = knownCount === null
   return (

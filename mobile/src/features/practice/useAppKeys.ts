@@ -18,7 +18,7 @@ interface AppKeysChoice {
 }
 
 export function useAppKeys(lang: LangCode): AppKeysChoice {
-  const { saved } = useStores()
+  const { practice } = useStores()
   const guard = usePressGuard()
   const isChosen = useEntry(USES_APP_KEYS, lang)
   const { loaded } = keysChunk.use()
@@ -26,9 +26,12 @@ export function useAppKeys(lang: LangCode): AppKeysChoice {
   const choose = useCallback(
     (uses: boolean) => {
       guard?.hold('everything')
-      return Promise.all([keysChunk.load(), saved.save([put(USES_APP_KEYS, uses, lang)])])
+      return Promise.all([
+        keysChunk.load(),
+        practice.send({ type: 'changeKeyboard' }, [put(USES_APP_KEYS, uses, lang)]),
+      ])
     },
-    [guard, saved, lang],
+    [guard, practice, lang],
   )
   return {
     Keys: isChosen && hasAppKeys(lang) ? loaded?.AppKeys : undefined,

@@ -62,7 +62,9 @@ export type PracticeEvent =
   | { type: 'changeReps'; by: number }
   | { type: 'setKnown'; wordIds: readonly string[]; known: boolean; offersUndo: boolean }
   | { type: 'dropWords'; isDropped: (wordId: string) => boolean }
-  | { type: 'refuseLongText' | 'showNext' | 'hideSpelling' | 'pause' | 'discard' }
+  | {
+      type: 'refuseLongText' | 'showNext' | 'hideSpelling' | 'changeKeyboard' | 'pause' | 'discard'
+    }
   | { type: 'reset' | 'undoReset' | 'undoKnown' | 'expireUndo' }
 
 export interface PracticeContext {

@@ -11,7 +11,7 @@ import {
   type PracticeState,
   type PracticeStep,
 } from './state'
-import { hideSpelling, refuseLongText, showNext, submit, typeText } from './typing'
+import { changeKeyboard, hideSpelling, refuseLongText, showNext, submit, typeText } from './typing'
 
 /** Every rule of a session: the state after an event, what to save with it, and what to do. */
 export function stepPractice(
@@ -39,6 +39,8 @@ export function stepPractice(
       return { state: showNext(state) }
     case 'hideSpelling':
       return { state: hideSpelling(state) }
+    case 'changeKeyboard':
+      return changeKeyboard(state)
     case 'changeReps':
       return stepOnWord(state, { type: 'setReps', reps: (session?.reps ?? 0) + event.by }, context)
     case 'pause': {

@@ -40,6 +40,20 @@ export function typeText(state: PracticeState, text: string): PracticeStep {
   }
 }
 
+const clearField = (state: PracticeState): PracticeStep => ({
+  state: typeText(state, '').state,
+  effects: [{ type: 'writeField', text: '' }],
+})
+
+/** Text in the wrong alphabet, and the advice about it, are of no use on the right keys. */
+export function changeKeyboard(state: PracticeState): PracticeStep {
+  const { feedback, fieldText } = state
+  const isForeign = feedback?.kind === 'graded' && feedback.grade.reason === 'script'
+  if (!isForeign) return { state }
+  const advised = { ...state, feedback: null }
+  return fieldText === feedback.typed ? clearField(advised) : { state: advised }
+}
+
 /**
  * Enter or Check. A typist may run on past a finished word: a right answer to the next word counts,
  * one more repetition of the finished word is dropped, and nothing is held against a prompt that
@@ -59,8 +73,7 @@ export function submit(
   const grade = gradeAs(typed, wordId, kind === 'dictation' && !session.help)
   if (!isAccepted(grade)) {
     if (typedAfterId !== null && isAccepted(gradeAs(typed, typedAfterId, false))) {
-      const cleared = typeText(showNext(state), '').state
-      return { state: cleared, effects: [{ type: 'writeField', text: '' }] }
+      return clearField(showNext(state))
     }
     if (finished) return { state: showNext(state) }
   }
