@@ -20,7 +20,7 @@ export async function catchUpInBackground(stores: Stores): Promise<void> {
       profile ? { nativeLang: profile.nativeLang, targetLang: profile.targetLang } : null,
     ),
     later?.findVoice(stores),
-    later?.signOutIfTokenIsGone(stores),
+    later?.completeSignOuts(stores),
     later?.recheckQuietly(stores),
   ])
 }
