@@ -42,9 +42,10 @@ describe('help fades', () => {
 
 test.each([
   ['de', 'tut mir leid', [], 'tu_ ___ ____', 'tut mi_ ____'],
-  ['ko', '물', [], 'ᄆ', 'ᄆ'],
+  ['ko', '물', [], 'ㅁ_', 'ㅁ_'],
   ['zh', '猫', ['māo'], '_', 'm__'],
-  ['hi', 'किताब', [], 'कि__', 'कि__'],
+  ['hi', 'किताब', [], 'क__', 'कि__'],
+  ['hi', 'हाँ', [], 'ह_', 'ह_'],
 ] as const)(
   'letters in %s are whole, and never the word',
   (lang, term, readings, faded, hinted) => {

@@ -5,9 +5,16 @@ import type { Word } from '../word'
 const BLANK = '_'
 const GAP = /[\s'-]/
 
-/** A Hangul syllable is two or three letters, and one syllable is often the whole word. */
+const IN_SYLLABLES = /[\p{Script=Hangul}\p{Script=Devanagari}]/u
+const FIRST_JAMO = 'ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ'
+
+/** A Korean or Hindi syllable is several letters, and one syllable is often the whole word. */
 const lettersOf = (text: string): string[] =>
-  /\p{Script=Hangul}/u.test(text) ? [...text.normalize('NFD')] : [...splitGraphemes(text)]
+  IN_SYLLABLES.test(text) ? [...text.normalize('NFD')] : [...splitGraphemes(text)]
+
+/** A syllable's first consonant, on its own, is drawn as it is on its key. */
+const withWholeJamo = (text: string): string =>
+  text.replace(/[\u1100-\u1112]/, (jamo) => FIRST_JAMO.charAt(jamo.charCodeAt(0) - 0x1100))
 
 const countLetters = (text: string): number =>
   lettersOf(text).filter((letter) => !GAP.test(letter)).length
@@ -20,7 +27,9 @@ function beginningOf(text: string, count: number): string {
     .join('')
     .normalize('NFC')
   const rest = [...splitGraphemes(text)].slice([...splitGraphemes(start)].length)
-  return start + rest.map((letter) => (GAP.test(letter) ? letter : BLANK)).join('')
+  const blanks = rest.map((letter) => (GAP.test(letter) ? letter : BLANK)).join('')
+  // A last syllable that is only begun still lacks something.
+  return withWholeJamo(start) + (blanks || BLANK)
 }
 
 /** Fewer letters as the repetitions run out, and never all of them. */
