@@ -68,16 +68,7 @@ test('half a syllable is saved, a held Backspace repeats, and the choice of keys
 test('200 fast presses lose none, and render no React component between answers', async ({
   app,
 }) => {
-  await app.page.addInitScript(() => {
-    const hook = {
-      supportsFiber: true,
-      commits: 0,
-      inject: () => 1,
-      onCommitFiberRoot: () => hook.commits++,
-    }
-    Object.assign(window, { __REACT_DEVTOOLS_GLOBAL_HOOK__: hook })
-  })
-  const commits = () => app.page.evaluate<number>('__REACT_DEVTOOLS_GLOBAL_HOOK__.commits')
+  const commits = await app.countRenders()
   const words = poolOf('en', 'ko').words.slice(0, 20)
   await app.resume(
     { target: 'ko', concepts: words.map(({ id }) => id.slice(3)) },

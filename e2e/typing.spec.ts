@@ -80,16 +80,7 @@ test('200 keys with no delay run across repetitions and words, and none is lost'
 })
 
 test('a key press renders no React component', async ({ app }) => {
-  await app.page.addInitScript(() => {
-    const hook = {
-      supportsFiber: true,
-      commits: 0,
-      inject: () => 1,
-      onCommitFiberRoot: () => hook.commits++,
-    }
-    Object.assign(window, { __REACT_DEVTOOLS_GLOBAL_HOOK__: hook })
-  })
-  const commits = () => app.page.evaluate<number>('__REACT_DEVTOOLS_GLOBAL_HOOK__.commits')
+  const commits = await app.countRenders()
   await app.resume({ concepts: ['dog'] })
   await app.page.mouse.move(0, 0)
   await app.page.waitForTimeout(1000)

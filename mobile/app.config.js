@@ -16,14 +16,14 @@ module.exports = {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: APP_ID,
-    buildNumber: '1',
+    buildNumber: '2',
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleDisplayName: 'Vocabulary', RCTAsyncStorageExcludeFromBackup: false },
   },
   android: {
     package: APP_ID,
-    versionCode: 1,
+    versionCode: 2,
     softwareKeyboardLayoutMode: 'resize',
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',

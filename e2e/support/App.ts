@@ -131,6 +131,20 @@ export class App {
     return app
   }
 
+  /** From the next page load on. It gives the way to read how often React has committed. */
+  async countRenders(): Promise<() => Promise<number>> {
+    await this.page.addInitScript(() => {
+      const hook = {
+        supportsFiber: true,
+        commits: 0,
+        inject: () => 1,
+        onCommitFiberRoot: () => hook.commits++,
+      }
+      Object.assign(window, { __REACT_DEVTOOLS_GLOBAL_HOOK__: hook })
+    })
+    return () => this.page.evaluate<number>('__REACT_DEVTOOLS_GLOBAL_HOOK__.commits')
+  }
+
   /** The records in IndexedDB, by key. */
   records(): Promise<Record<string, string>> {
     return this.page.evaluate(async () => {

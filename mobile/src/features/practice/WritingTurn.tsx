@@ -1,4 +1,4 @@
-import { hasAppKeys } from '@vocab/core'
+import { hasAppKeys, withMainArticle } from '@vocab/core'
 import { specialLettersOf } from '@vocab/core/grading'
 import { useFocusEffect } from 'expo-router'
 import { useCallback, useEffect, type ReactElement } from 'react'
@@ -7,6 +7,8 @@ import { Button } from '@/components/Button'
 import { Box } from '@/components/primitives'
 import { TextField } from '@/components/TextField'
 import { useTranslator, WRITINGS } from '@/i18n'
+import { ASKS_FOR_ARTICLE } from '@/stores/tables'
+import { useEntry } from '@/stores/useStores'
 import { LetterKeys } from './LetterKeys'
 import { OfferButton } from './OfferButton'
 import { PromptCard } from './PromptCard'
@@ -30,6 +32,7 @@ export function WritingTurn(props: TurnProps): ReactElement {
   const { isCramped } = room
   const { ref, props: fieldProps, field, focus, submit, check } = useTyping(grade, sound.canHear)
   const { Keys, isUndecided, open: openKeys, close: closeKeys } = useAppKeys(lang)
+  const toWrite = useEntry(ASKS_FOR_ARTICLE, lang) ? withMainArticle(word) : word.term
   const hasKeys = Keys !== undefined
 
   useFocusEffect(focus)
@@ -125,7 +128,7 @@ export function WritingTurn(props: TurnProps): ReactElement {
         <Keys
           lang={lang}
           field={field}
-          copying={turn.showsWord && !isFinished ? word.term : null}
+          copying={turn.showsWord && !isFinished ? toWrite : null}
           onCheck={check}
           onClose={closeKeys}
         />

@@ -34,7 +34,10 @@ export function typeText(state: PracticeState, text: string): PracticeStep {
     state: {
       ...state,
       fieldText: text,
-      session: isOpen(session) && !isTooLong(text) ? { ...session, draft: text } : session,
+      session:
+        isOpen(session) && !isTooLong(text)
+          ? { ...session, status: 'active', draft: text }
+          : session,
       typedAfterId: fieldText === '' ? (finished?.wordId ?? null) : state.typedAfterId,
     },
   }
