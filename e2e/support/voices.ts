@@ -10,7 +10,7 @@ export const voice = (lang: string, localService = true) => ({
 /** A stand-in for the browser's speech, which notes what it is asked to say. */
 function installVoices(initial: object[]) {
   const speech = { voices: initial, said: [] as string[], fails: false }
-  Object.assign(window, { speech, SpeechSynthesisUtterance: class {} })
+  Object.assign(window, { speech, SpeechSynthesisUtterance: Object })
   Object.assign(speechSynthesis, {
     getVoices: () => speech.voices,
     cancel: () => undefined,

@@ -1,7 +1,7 @@
 import type { LanguagePair } from '@vocab/core'
 import { createHandlerBoundToURL, precacheAndRoute, type PrecacheEntry } from 'workbox-precaching'
 import { NavigationRoute, registerRoute } from 'workbox-routing'
-import { adoptTabs, handOverToNextVersion, TAKE_OVER } from './handOver'
+import { adoptTabs, handOverToNextVersion, TAKE_OVER, takeOver } from './handOver'
 import { createPairCopy } from './pairCopy'
 
 declare const self: ServiceWorkerGlobalScope
@@ -35,8 +35,6 @@ self.addEventListener('activate', (event) =>
 )
 self.addEventListener('message', (event) =>
   event.waitUntil(
-    event.data === TAKE_OVER
-      ? self.skipWaiting()
-      : pairCopy.follow(event.data as LanguagePair | null),
+    event.data === TAKE_OVER ? takeOver() : pairCopy.follow(event.data as LanguagePair | null),
   ),
 )
