@@ -57,6 +57,16 @@ test('an input method that commits just after Check leaves the field empty', asy
   await expect(app.field).toHaveValue('')
 })
 
+test('a long word stays whole beside its correction in the least room', async ({ app }) => {
+  await app.page.setViewportSize({ width: 320, height: 295 })
+  await app.resume({ concepts: ['excuse-me'] })
+  await app.answer('Entschuldigun')
+  for (const id of ['shown-answer', 'verdict-wrong', 'typo']) {
+    await expect(app.id(id)).toBeInViewport({ ratio: 0.9 })
+  }
+  expect((await app.id('shown-answer').boundingBox())!.height).toBeLessThan(30)
+})
+
 test('a dead key composes its letter', async ({ app, context }) => {
   await app.resume({ concepts: ['door'] })
   const devTools = await context.newCDPSession(app.page)

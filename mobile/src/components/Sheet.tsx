@@ -40,7 +40,7 @@ export function Sheet({ title, onClose, footer, children }: SheetProps): ReactEl
           className="w-full max-w-column shrink rounded-t-xl bg-surface web:outline-none"
           style={{ marginTop: top + 24, paddingBottom: bottom }}
         >
-          <ScrollView contentContainerClassName="gap-3 p-5">
+          <ScrollView tabIndex={0} contentContainerClassName="gap-3 p-5">
             <Label kind="title" role="heading" aria-level={2} fits={title} margins={40}>
               {title}
             </Label>

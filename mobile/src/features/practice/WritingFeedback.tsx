@@ -3,6 +3,7 @@ import { Appear } from '@/components/Appear'
 import { Label } from '@/components/Label'
 import { LiveRegion } from '@/components/LiveRegion'
 import { Box } from '@/components/primitives'
+import { useTextScale } from '@/components/useTextScale'
 import { useTranslator, WRITINGS } from '@/i18n'
 import { Romanization, SayButton, WordAnswer, WordExample, WordSound } from '@/widgets/WordAnswer'
 import { explain, isFarOff, nameLetters } from './explain'
@@ -10,6 +11,13 @@ import { MarkedSpelling } from './MarkedSpelling'
 import { OfferButton } from './OfferButton'
 import type { TurnPartProps } from './turnProps'
 import { Verdict, verdictOf } from './Verdict'
+
+// Where height is short the offer stands beside the word, or beside the text below a long one.
+const MAX_LETTERS_BESIDE_OFFER = 8
+const MAX_SCALE_FOR_TWO_COLUMNS = 1.2
+
+const longestWordIn = (text: string): number =>
+  Math.max(...text.split(' ').map(({ length }) => length))
 
 /** A blank is a low line, and a thin gap tells one from the next. */
 const withSpacedBlanks = (letters: string): string => letters.replace(/_/g, '\u2009_')
@@ -96,32 +104,41 @@ export function WritingFeedback(props: TurnPartProps & { offersInside: boolean }
       <Verdict {...verdict} />
     </Appear>
   )
+  const isBeside = useTextScale() <= MAX_SCALE_FOR_TWO_COLUMNS && isCompact
+  const isBesideWord =
+    isBeside && given !== null && longestWordIn(word.term) <= MAX_LETTERS_BESIDE_OFFER
   const offer = offersInside && (
-    <OfferButton {...props} className={isCompact ? 'max-w-[38%]' : 'mt-1'} />
+    <OfferButton {...props} className={isBeside ? 'max-w-[38%]' : 'mt-1'} />
   )
+  const spacing = isCramped ? '' : 'gap-1'
 
   return (
     <LiveRegion
       testID={turn.isFinished ? 'finished-word' : undefined}
       says={says.filter(Boolean).join(' ')}
-      className={`items-center ${isCramped ? '' : 'gap-1'}`}
+      className={`items-center ${spacing}`}
     >
       <Box className="flex-row items-center gap-1 self-stretch">
-        <Box className="flex-1 items-center">{given ?? verdictLine}</Box>
-        {isCompact && offer}
+        <Box className="flex-1 items-center">{given}</Box>
+        {isBesideWord && offer}
       </Box>
-      {given && verdictLine}
-      {namedLetters !== '' && (
-        <Label
-          kind={isCramped ? 'strong' : 'heading'}
-          testID="named-letters"
-          className="text-center"
-        >
-          {namedLetters}
-        </Label>
-      )}
-      {turn.showsExample && <WordExample word={word} isSmall={isCompact} />}
-      {!isCompact && offer}
+      <Box className="flex-row items-center gap-1 self-stretch">
+        <Box className={`flex-1 items-center ${spacing}`}>
+          {verdictLine}
+          {namedLetters !== '' && (
+            <Label
+              kind={isCramped ? 'strong' : 'heading'}
+              testID="named-letters"
+              className="text-center"
+            >
+              {namedLetters}
+            </Label>
+          )}
+          {turn.showsExample && <WordExample word={word} isSmall={isCompact} />}
+        </Box>
+        {isBeside && !isBesideWord && offer}
+      </Box>
+      {!isBeside && offer}
     </LiveRegion>
   )
 }

@@ -36,7 +36,7 @@ export function useRoom(menuOpen: boolean): MeasuredRoom {
     room: {
       dropsExample: left < 640,
       isCompact: left < 540,
-      isShort: height < 600,
+      isShort: height < 540,
       isCramped: height < 400,
     },
     onLayout,
