@@ -1,7 +1,8 @@
 import { typeScale } from '@vocab/theme'
-import { memo, type ReactElement } from 'react'
+import { memo, use, type ReactElement } from 'react'
 import type { TextProps } from 'react-native'
 import { fitType } from './fittedType'
+import { scaledType, TextScaleContext } from './LimitTextScale'
 import { Span } from './primitives'
 import { useWriting, writingStyle, type Writing } from './writing'
 
@@ -60,19 +61,16 @@ export const Label = memo(function Label(props: LabelProps): ReactElement {
   const { kind = 'body', color = 'ink', writing = ownWriting, className = '', ...rest } = props
   const { fits, margins = CARD_MARGINS, ...text } = rest
   const [size, kindClass] = KINDS[kind]
+  const limitedScale = use(TextScaleContext)
+  const sizeStyle = limitedScale
+    ? scaledType(typeScale[size], limitedScale)
+    : fits && fitType(typeScale[size][0], longestWordEms(fits, writing !== ownWriting), margins)
   const style = writingStyle(writing)
   return (
     <Span
       {...writing}
       accessibilityLanguage={writing.lang}
-      style={
-        fits
-          ? {
-              ...style,
-              ...fitType(typeScale[size][0], longestWordEms(fits, writing !== ownWriting), margins),
-            }
-          : style
-      }
+      style={sizeStyle ? { ...style, ...sizeStyle } : style}
       className={`max-w-full shrink ${kindClass} ${COLORS[color]} ${className}`}
       {...text}
     />

@@ -32,7 +32,7 @@ export function Notice({ message, tone = 'danger', testID, children }: NoticePro
         className="shrink grow basis-40 flex-row items-center gap-2"
       >
         <Icon name={ICONS[tone]} color={ink} />
-        <Label kind="note" color={ink}>
+        <Label kind="note" color={ink} fits={message} margins={110}>
           {message}
         </Label>
       </LiveRegion>

@@ -15,6 +15,8 @@ interface RowProps extends Omit<TouchProps, 'children'> {
 }
 
 const BESIDE_THE_TITLE = 180
+/** Lighter type is narrower than `fits` allows for. */
+const BESIDE_THE_DETAIL = 160
 
 /** A line of a menu, which leads somewhere unless `trailing` says otherwise. */
 export function Row(props: RowProps): ReactElement {
@@ -32,7 +34,7 @@ export function Row(props: RowProps): ReactElement {
           {badge}
         </Box>
         {detail !== undefined && (
-          <Label kind="note" color="ink-soft">
+          <Label kind="note" color="ink-soft" fits={detail} margins={BESIDE_THE_DETAIL}>
             {detail}
           </Label>
         )}

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { useWindowDimensions } from 'react-native'
 import { Button } from '@/components/Button'
 import { Label } from '@/components/Label'
+import { LimitTextScale } from '@/components/LimitTextScale'
 import { LiveRegion } from '@/components/LiveRegion'
 import { Box } from '@/components/primitives'
 import { Touch } from '@/components/Touch'
@@ -80,27 +81,29 @@ export function PairFooter(props: PairFooterProps): ReactElement {
   const pair = nativeLang && targetLang && !isSame ? { nativeLang, targetLang } : null
   const heading = pair ? pairInWords(translator, pair) : t(isSame ? 'pair.same' : 'pair.incomplete')
   return (
-    <Box className="flex-row flex-wrap items-center justify-end gap-x-2 border-t-2 border-line bg-surface px-3 py-1">
-      <LiveRegion says={heading} className="min-h-14 shrink grow basis-32 justify-center">
-        <Label
-          kind="note"
-          color={isSame ? 'danger-ink' : pair ? 'ink' : 'ink-soft'}
-          testID={isSame ? 'pair-error' : 'chosen-pair'}
-        >
-          {heading}
-        </Label>
-        {pair && (
-          <Label kind="fine" color="ink-soft">
-            {note}
+    <LimitTextScale>
+      <Box className="flex-row flex-wrap items-center justify-end gap-x-2 border-t-2 border-line bg-surface px-3 py-1">
+        <LiveRegion says={heading} className="min-h-14 shrink grow basis-32 justify-center">
+          <Label
+            kind="note"
+            color={isSame ? 'danger-ink' : pair ? 'ink' : 'ink-soft'}
+            testID={isSame ? 'pair-error' : 'chosen-pair'}
+          >
+            {heading}
           </Label>
-        )}
-      </LiveRegion>
-      <Button
-        label={t('common.continue')}
-        testID={testID}
-        disabled={!pair}
-        onPress={() => pair && onContinue(pair)}
-      />
-    </Box>
+          {pair && (
+            <Label kind="fine" color="ink-soft">
+              {note}
+            </Label>
+          )}
+        </LiveRegion>
+        <Button
+          label={t('common.continue')}
+          testID={testID}
+          disabled={!pair}
+          onPress={() => pair && onContinue(pair)}
+        />
+      </Box>
+    </LimitTextScale>
   )
 }

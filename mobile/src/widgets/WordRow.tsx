@@ -70,7 +70,7 @@ export function WordRow({ word, pool, premium, action, selection }: WordRowProps
           writing={WRITINGS[word.lang]}
           testID="word-term"
           fits={word.term}
-          margins={150}
+          margins={action ? 220 : 150}
         >
           {word.term}
         </Label>

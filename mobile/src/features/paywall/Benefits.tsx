@@ -19,7 +19,9 @@ export function Benefits(): ReactElement {
       {BENEFITS.map(([name, icon]) => (
         <Box key={name} className="flex-row items-center gap-3">
           <Icon name={icon} color="primary-ink" size={18} />
-          <Label kind="strong">{t(`paywall.${name}`)}</Label>
+          <Label kind="strong" fits={t(`paywall.${name}`)} margins={104}>
+            {t(`paywall.${name}`)}
+          </Label>
         </Box>
       ))}
     </Card>

@@ -4,6 +4,7 @@ import { useMemo, useRef, type ReactElement, type ReactNode } from 'react'
 import { ScrollView } from 'react-native'
 import { Card } from '@/components/Card'
 import { Label } from '@/components/Label'
+import { LimitTextScale } from '@/components/LimitTextScale'
 import { LiveRegion } from '@/components/LiveRegion'
 import { Box } from '@/components/primitives'
 import { Tag } from '@/components/Tag'
@@ -86,11 +87,13 @@ export function PromptCard({ turn, room, toggleMenu, children }: PromptCardProps
         className={`flex-row items-center justify-between gap-x-2 ${isCompact ? '' : 'min-h-11'}`}
       >
         {isCompact ? prompt : tag}
-        {counter ? (
-          <RepCounter {...counter} isCompact={isCompact} onPress={toggleMenu} />
-        ) : (
-          isCompact && tag
-        )}
+        <LimitTextScale when={isCompact}>
+          {counter ? (
+            <RepCounter {...counter} isCompact={isCompact} onPress={toggleMenu} />
+          ) : (
+            isCompact && tag
+          )}
+        </LimitTextScale>
       </Box>
       <ScrollView
         ref={scroller}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react'
 import { View, type LayoutChangeEvent } from 'react-native'
+import { LimitTextScale } from '@/components/LimitTextScale'
 import { UndoBar } from '@/widgets/UndoBar'
 import { PracticeHeader } from './PracticeHeader'
 import { PracticeMenu } from './PracticeMenu'
@@ -18,11 +19,15 @@ export function TurnFrame({ onLayout, card, children, ...props }: TurnFrameProps
   const spacing = isCramped ? 'gap-1 px-2 py-1' : isShort ? 'gap-2 px-3 py-2' : 'gap-3 px-4 py-3'
   return (
     <View testID="turn" className={`flex-1 ${spacing}`} onLayout={onLayout}>
-      <PracticeHeader {...props} />
+      <LimitTextScale>
+        <PracticeHeader {...props} />
+      </LimitTextScale>
       {card}
       {!isShort && <UndoBar />}
-      {props.menuOpen && <PracticeMenu {...props} />}
-      {children}
+      <LimitTextScale when={isShort}>
+        {props.menuOpen && <PracticeMenu {...props} />}
+        {children}
+      </LimitTextScale>
     </View>
   )
 }
