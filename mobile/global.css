@@ -59,9 +59,9 @@
     line-height: 16px;
   }
 
-  [data-held='buttons'] .guarded,
-  [data-held='everything'] .guarded,
-  [data-held='everything'] .instant {
+  [data-shield='buttons'] .guarded,
+  [data-shield='everything'] .guarded,
+  [data-shield='everything'] .instant {
     pointer-events: none;
   }
 

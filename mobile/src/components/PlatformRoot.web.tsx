@@ -5,14 +5,9 @@ import {
   type PropsWithChildren,
   type ReactElement,
 } from 'react'
-import { createPressGuard, PressGuardContext, type Hold } from './pressGuard'
+import { createPointerShield } from './pointerShield'
+import { createPressGuard, PressGuardContext } from './pressGuard'
 import { useWriting } from './writing'
-
-/** The style sheet lets the pointer pass through what is held, so that it does not even sink. */
-function showHold(held: Hold | null): void {
-  const { dataset } = document.documentElement
-  if (dataset.held !== (held ?? '')) dataset.held = held ?? ''
-}
 
 function dropRepeatedEnter(event: KeyboardEvent): void {
   if (!event.repeat || event.key !== 'Enter') return
@@ -23,7 +18,9 @@ function dropRepeatedEnter(event: KeyboardEvent): void {
 /** It leaves out the phone's keyboard root, which would bring Reanimated. */
 export function PlatformRoot({ children }: PropsWithChildren): ReactElement {
   const writing = useWriting()
-  const [guard] = useState(() => createPressGuard(showHold))
+  const [shield] = useState(createPointerShield)
+  const [guard] = useState(() => createPressGuard(shield.show))
+  useEffect(() => shield.watch(), [shield])
   // Before the paint, since a change of language or direction lays the whole page out again.
   useLayoutEffect(() => void Object.assign(document.documentElement, writing), [writing])
   useEffect(() => {

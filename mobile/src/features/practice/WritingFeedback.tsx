@@ -43,15 +43,14 @@ function givenPart({ turn, room, sound }: TurnPartProps): ReactElement | null {
     )
   }
   if (turn.showsWord) {
-    return (
-      <Appear key={turn.place} motion={isFinished ? 'pop' : 'rise'}>
-        <WordAnswer
-          {...{ word, kind, onSay }}
-          color={isFinished ? 'primary-ink' : 'select-ink'}
-          withGrammar={!room.isCramped || turn.kind === 'copy'}
-        />
-      </Appear>
+    const answer = (
+      <WordAnswer
+        {...{ word, kind, onSay }}
+        color={isFinished ? 'primary-ink' : 'select-ink'}
+        withGrammar={!room.isCramped || turn.kind === 'copy'}
+      />
     )
+    return isFinished ? <Appear motion="pop">{answer}</Appear> : answer
   }
   if (letters === null && !(onSay && turn.speechCue)) return null
   return (

@@ -21,6 +21,8 @@ function listenDirectly(
   for (const name of names) window.addEventListener(name, listener, { capture: true, signal })
 }
 
+const ALWAYS_FITS = 8
+
 export const useAnswerField: UseAnswerField = ({ initialText, onType, onTooLong }) => {
   const ref = useRef<TextInput & HTMLInputElement>(null)
   const textAtMount = useRef(initialText)
@@ -35,7 +37,9 @@ export const useAnswerField: UseAnswerField = ({ initialText, onType, onTooLong 
       cutShortAt: isOpen && text === '' ? performance.now() : cutShortAt,
     }
     if (caret < text.length) ref.current.setSelectionRange(caret, caret)
-    else if (text !== '') ref.current.scrollLeft = ref.current.dir === 'rtl' ? -1e6 : 1e6
+    // Scrolling forces a layout, so it is left until the text could be too long to fit.
+    else if (text.length > ALWAYS_FITS)
+      ref.current.scrollLeft = ref.current.dir === 'rtl' ? -1e6 : 1e6
   }, [])
 
   useEffect(() => write(textAtMount.current), [write])
