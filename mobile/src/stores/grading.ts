@@ -19,7 +19,10 @@ export const graderFor =
 
 /** Indexes the pool and compiles the grader's patterns while the learner reads the first prompt. */
 export function warmUpGrader(grade: Grader, pool: Pool): void {
-  for (const word of pool.words.slice(0, 3)) {
+  const samples = ['noun', 'verb', 'adjective'].flatMap(
+    (pos) => pool.words.find((word) => word.pos === pos) ?? [],
+  )
+  for (const word of samples) {
     grade(word.term + word.term.slice(-1), word.id, false)
     markDifference(word.prompt, word.term, word.lang)
   }
