@@ -13,7 +13,9 @@ const steps = [0, 0.5, 1, 1.5, 2, 2.5, 3, 4, 5, 6, 8, 10, 11, 12, 14, 16, 20, 24
 module.exports = {
   presets: [require('nativewind/preset')],
   content: ['./app/**/*.tsx', './src/**/*.{ts,tsx}'],
-  darkMode: 'media',
+  // With 'media', NativeWind throws in a browser in development. No class is ever set: the colours
+  // follow the system by the media query below.
+  darkMode: 'class',
   plugins: [
     ({ addBase }) =>
       addBase({
