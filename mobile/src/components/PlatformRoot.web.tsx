@@ -19,7 +19,7 @@ function dropRepeatedEnter(event: KeyboardEvent): void {
 export function PlatformRoot({ children }: PropsWithChildren): ReactElement {
   const writing = useWriting()
   const [shield] = useState(createPointerShield)
-  const [guard] = useState(() => createPressGuard(shield.show))
+  const [guard] = useState(() => createPressGuard(shield.setHeld))
   useEffect(() => shield.watch(), [shield])
   // Before the paint, since a change of language or direction lays the whole page out again.
   useLayoutEffect(() => void Object.assign(document.documentElement, writing), [writing])

@@ -59,7 +59,6 @@ export const GLYPHS = {
   shirt: 0xf553,
   sliders: 0xf1de,
   'spell-check': 0xf891,
-  square: 0xf0c8,
   star: 0xf005,
   trash: 0xf1f8,
   'triangle-exclamation': 0xf071,

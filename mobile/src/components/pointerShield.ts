@@ -1,7 +1,7 @@
 import type { Hold } from './pressGuard'
 
 export interface PointerShield {
-  show(held: Hold | null): void
+  setHeld(held: Hold | null): void
   /** Follows the learner's input until it is stopped. */
   watch(): () => void
 }
@@ -27,7 +27,7 @@ export function createPointerShield(): PointerShield {
   }
 
   return {
-    show(held) {
+    setHeld(held) {
       if (dataset.held !== (held ?? '')) dataset.held = held ?? ''
       update()
     },

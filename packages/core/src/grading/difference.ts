@@ -1,7 +1,7 @@
 import { diffArrays } from 'diff/lib/diff/array.js'
 import { splitGraphemes } from 'unicode-segmenter/grapheme'
 import type { LangCode } from '../languages'
-import { fold } from './prepare'
+import { withoutTrivialDifferences } from './prepare'
 
 export interface Segment {
   text: string
@@ -17,7 +17,8 @@ export interface Difference {
 export function markDifference(typed: string, expected: string, lang: LangCode): Difference {
   const attempt = [...splitGraphemes(typed.trim())]
   const form = [...splitGraphemes(expected)]
-  const folded = (graphemes: string[]): string[] => graphemes.map((letter) => fold(letter, lang))
+  const folded = (graphemes: string[]): string[] =>
+    graphemes.map((letter) => withoutTrivialDifferences(letter, lang))
   const difference: Difference = { typed: [], expected: [] }
   for (const { added, removed, count } of diffArrays(folded(attempt), folded(form))) {
     const take = (rest: string[]): string => rest.splice(0, count).join('')

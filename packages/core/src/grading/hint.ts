@@ -3,7 +3,7 @@ import { toHiragana, withoutMarks } from '../text'
 import { hasKanji } from './kanji'
 import type { LexiconWord } from './lexicon'
 import { withAndWithoutArticle } from './match'
-import { fold } from './prepare'
+import { withoutTrivialDifferences } from './prepare'
 import { hasLatinLetter, romajiOf } from './romaji'
 import type { Hint } from './verdict'
 
@@ -14,7 +14,7 @@ function throughFirstDifference(text: string, attempt: string, word: LexiconWord
   const plain = (part: string): string =>
     word.lang === 'zh'
       ? withoutMarks(part).replace(/[\d ]/g, '')
-      : toHiragana(fold(part, word.lang)).replace(/[ '-]/g, '')
+      : toHiragana(withoutTrivialDifferences(part, word.lang)).replace(/[ '-]/g, '')
   const typed = plain(attempt)
   const letters = [...splitGraphemes(text)]
   const differsAt = letters.findIndex(

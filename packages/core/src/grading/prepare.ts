@@ -32,15 +32,16 @@ const lowerCase = (text: string, lang: LangCode): string =>
     .normalize('NFC')
 
 /** A piece of text with every difference removed that never counts, but its ends kept. */
-export const fold = (text: string, lang: LangCode): string => lowerCase(cleanTyping(text), lang)
+export const withoutTrivialDifferences = (text: string, lang: LangCode): string =>
+  lowerCase(cleanTyping(text), lang)
 
 /** The form in which typed and stored text are compared. */
 export const prepare = (text: string, lang: LangCode): string =>
-  fold(text, lang).replace(OUTER_PUNCTUATION, '')
+  withoutTrivialDifferences(text, lang).replace(OUTER_PUNCTUATION, '')
 
 /** As `prepare` on each. */
 export const prepareAll = (texts: readonly string[], lang: LangCode): string[] =>
-  mapInOnePass(texts, (joined) => fold(joined, lang)).map((text) =>
+  mapInOnePass(texts, (joined) => withoutTrivialDifferences(joined, lang)).map((text) =>
     text.replace(OUTER_PUNCTUATION, ''),
   )
 

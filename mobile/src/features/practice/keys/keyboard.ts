@@ -2,7 +2,7 @@ import type { ReactNode } from 'react'
 
 /** Tells each key whether it is the next to press, without rendering anything. */
 export interface KeyMarks {
-  onMark(key: string, show: (isMarked: boolean) => void): () => void
+  onMark(key: string, setMarked: (isMarked: boolean) => void): () => void
   mark(key: string | null): void
 }
 
@@ -10,9 +10,9 @@ export function createKeyMarks(): KeyMarks {
   const keys = new Map<string, (isMarked: boolean) => void>()
   let marked: string | null = null
   return {
-    onMark(key, show) {
-      keys.set(key, show)
-      show(key === marked)
+    onMark(key, setMarked) {
+      keys.set(key, setMarked)
+      setMarked(key === marked)
       return () => keys.delete(key)
     },
     mark(key) {
